@@ -1,0 +1,3 @@
+import { runKotlin } from './kotlin';
+
+process.stdout.write(runKotlin('app.worthmile.offerreader.testing.TestRunnerKt'));
