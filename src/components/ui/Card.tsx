@@ -1,0 +1,43 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+
+interface CardProps extends ViewProps {
+  /** `summary` is the tinted card at the top of a screen. */
+  variant?: 'plain' | 'summary';
+}
+
+export function Card({ variant = 'plain', style, ...props }: CardProps): ReactNode {
+  const { colors } = useTheme();
+  const surface =
+    variant === 'summary'
+      ? { backgroundColor: colors.summary, borderColor: colors.summaryBorder }
+      : { backgroundColor: colors.card, borderColor: colors.border };
+  return <View style={[styles.card, surface, style]} {...props} />;
+}
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+/** A card of rows with a divider between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.listCard}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, borderWidth: 1, padding: spacing.lg, gap: spacing.md },
+  listCard: { paddingVertical: 0, gap: 0 },
+  divider: { height: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { SpacedRow } from './Stack';
+
+interface SectionHeaderProps {
+  title: string;
+  summary?: string;
+}
+
+export function SectionHeader({ title, summary }: SectionHeaderProps): ReactNode {
+  return (
+    <SpacedRow style={styles.header}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {summary && (
+        <AppText variant="caption" color="secondaryText">
+          {summary}
+        </AppText>
+      )}
+    </SpacedRow>
+  );
+}
+
+/** Small print under a card. */
+export function Footnote({ children }: { children: string }): ReactNode {
+  return (
+    <AppText variant="caption" color="secondaryText" style={styles.footnote}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  title: { flexShrink: 0, maxWidth: '100%' },
+  footnote: { paddingHorizontal: spacing.xs, flexShrink: 0 },
+});

@@ -1,0 +1,86 @@
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const VISIBLE_DURATION_MS = 5000;
+const TAB_BAR_CLEARANCE = 68;
+
+export interface SnackbarContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const SnackbarContext = createContext<((content: SnackbarContent) => void) | null>(null);
+
+function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { message, action } = content;
+
+  useEffect(() => {
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [content, onHide]);
+
+  return (
+    <View
+      style={[styles.snackbar, { backgroundColor: colors.text, bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+    >
+      <AppText color="background" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onHide();
+            action.onPress();
+          }}
+        >
+          <AppText variant="label" color="background">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  const hideSnackbar = useCallback(() => setContent(null), []);
+  return (
+    <SnackbarContext value={setContent}>
+      {children}
+      {content && <Snackbar content={content} onHide={hideSnackbar} />}
+    </SnackbarContext>
+  );
+}
+
+/** Returns a function that shows a short message, replacing the one on screen. */
+export function useSnackbar(): (content: SnackbarContent) => void {
+  const showSnackbar = use(SnackbarContext);
+  if (!showSnackbar) throw new Error('useSnackbar was called outside SnackbarProvider');
+  return showSnackbar;
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'none' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,26 @@
+import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import type { Services } from '@/services/services';
+
+export const RECORD_TAGS = ['Offer'] as const;
+
+/** The cache through which screens read and write SQLite records. Each feature injects its endpoints. */
+export const recordsApi = createApi({
+  reducerPath: 'records',
+  baseQuery: fakeBaseQuery<SerializedError>(),
+  tagTypes: RECORD_TAGS,
+  endpoints: () => ({}),
+});
+
+/** Runs `operation` as the body of a `queryFn`. An exception becomes the query's error. */
+export function runQuery<Data>(
+  api: BaseQueryApi,
+  operation: (services: Services) => Data,
+): { data: Data } | { error: SerializedError } {
+  try {
+    // RTK Query rejects undefined data, which is what a write returns.
+    return { data: (operation(api.extra as Services) ?? null) as Data };
+  } catch (error) {
+    return { error: miniSerializeError(error) };
+  }
+}
