@@ -1,0 +1,53 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { SnackbarProvider } from '@/components/ui/Snackbar';
+import { ServicesContext } from '@/services/services-context';
+import { useAppSelector } from '@/store/hooks';
+import { selectThemePreference } from '@/store/preferences-slice';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { AppSurface } from './AppSurface';
+import type { AppStore } from './create-store';
+import { FailedWriteNotice } from './FailedWriteNotice';
+import { RootNavigator } from './RootNavigator';
+import type { Runtime } from './runtime';
+import { StartupErrorScreen } from './StartupErrorScreen';
+
+function ThemedApp(): ReactNode {
+  return (
+    <ThemeProvider preference={useAppSelector(selectThemePreference)}>
+      <AppSurface>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <SnackbarProvider>
+              <RootNavigator />
+              <FailedWriteNotice />
+            </SnackbarProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </AppSurface>
+    </ThemeProvider>
+  );
+}
+
+export function App({ runtime }: { runtime: Runtime }): ReactNode {
+  const [store, setStore] = useState<AppStore | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const startRuntime = useCallback(
+    () => void runtime.start().then(setStore, () => setHasFailed(true)),
+    [runtime],
+  );
+
+  useEffect(startRuntime, [startRuntime]);
+
+  // The splash screen stays up while this renders nothing.
+  if (!store) return hasFailed ? <StartupErrorScreen onRetry={startRuntime} /> : null;
+  return (
+    <ServicesContext value={runtime.services}>
+      <StoreProvider store={store}>
+        <ThemedApp />
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { OffersScreen } from '@/features/offers/screens/OffersScreen';
+import { FONT_FAMILY, typography } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, icon: IconName, selectedIcon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? selectedIcon : icon} color={focused ? 'accent' : 'secondaryText'} size={24} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: FONT_FAMILY, ...typography.tabLabel },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Offers"
+        component={OffersScreen}
+        options={createTabOptions(t('tabs.offers'), 'flash-outline', 'flash')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useFormState, type Control } from 'react-hook-form';
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/Field';
+import { Columns } from '@/components/ui/Stack';
+import { NumberField } from '@/components/ui/TextField';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { OfferValues } from '../offer';
+import type { OfferInput } from '../offer-form-schemas';
+
+export function OfferInputCard({
+  control,
+}: {
+  control: Control<OfferInput, unknown, OfferValues>;
+}): ReactNode {
+  const { t, distanceUnit } = useFormatter();
+  const { errors } = useFormState({ control });
+  const fields = [
+    { name: 'payoutCents', label: t('offers.check.payout'), prefix: '$', autoFocus: true },
+    { name: 'miles', label: t(`units.${distanceUnit}.name`) },
+    { name: 'minutes', label: t('offers.check.minutes') },
+  ] as const;
+
+  return (
+    <Card>
+      <Columns gap="sm" weights={[1.4, 1, 1]}>
+        {fields.map((field) => (
+          <NumberField key={field.name} control={control} isErrorTextHidden {...field} />
+        ))}
+      </Columns>
+      {fields.map(
+        ({ name, label }) =>
+          errors[name] && <FieldError key={name} message={`${label}: ${errors[name].message}`} />,
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { selectHasPremium } from '@/features/subscription/entitlement-slice';
+import type { OfferReader } from '@/services/offer-reader';
+import { useAppSelector } from '@/store/hooks';
+import { selectEnabledPlatforms, selectHasReaderConsent } from '../offer-settings-slice';
+import { getReaderState, type ReaderState } from '../reader-state';
+
+export function useReaderState(offerReader: OfferReader): ReaderState {
+  const hasConsent = useAppSelector(selectHasReaderConsent);
+  const hasEnabledPlatform = useAppSelector(selectEnabledPlatforms).length > 0;
+  const hasPremium = useAppSelector(selectHasPremium);
+
+  // The system switch sends no event if the service fails to bind, so the status is also read on resume.
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscriptions = [
+        offerReader.addListener('onStatusChange', onChange),
+        AppState.addEventListener('change', onChange),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
+    },
+    [offerReader],
+  );
+
+  return useSyncExternalStore(subscribe, () =>
+    getReaderState({ ...offerReader.getStatus(), hasConsent, hasEnabledPlatform, hasPremium }),
+  );
+}

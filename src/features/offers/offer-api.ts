@@ -1,0 +1,65 @@
+import type { GigPlatform } from '@/services/offer-reader';
+import { recordsApi, runQuery } from '@/store/records-api';
+import { createManualOffer } from './create-offer';
+import type { Offer, OfferCriteria, OfferValues, Verdict } from './offer';
+import {
+  deleteOffer,
+  getLastReadTimes,
+  getOffer,
+  getOfferPage,
+  OFFER_PAGE_SIZE,
+  saveOffer,
+  updateOffer,
+  type OfferCursor,
+  type OfferPage,
+} from './offer-repository';
+
+export const offerApi = recordsApi.injectEndpoints({
+  endpoints: (build) => ({
+    listOffers: build.infiniteQuery<OfferPage, Verdict | null, OfferCursor | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: ({ offers }) => offers[OFFER_PAGE_SIZE - 1],
+      },
+      queryFn: ({ queryArg, pageParam }, api) =>
+        runQuery(api, ({ database }) => getOfferPage(database, queryArg, pageParam)),
+      providesTags: ['Offer'],
+    }),
+    getOffer: build.query<Offer | null, string>({
+      queryFn: (id, api) => runQuery(api, ({ database }) => getOffer(database, id)),
+      providesTags: ['Offer'],
+    }),
+    getLastReadTimes: build.query<Partial<Record<GigPlatform, number>>, void>({
+      queryFn: (_argument, api) => runQuery(api, ({ database }) => getLastReadTimes(database)),
+      providesTags: ['Offer'],
+    }),
+    saveManualOffer: build.mutation<void, { values: OfferValues; criteria: OfferCriteria }>({
+      queryFn: ({ values, criteria }, api) =>
+        runQuery(api, ({ database, createId }) =>
+          saveOffer(database, createManualOffer(createId(), values, criteria, Date.now())),
+        ),
+      invalidatesTags: ['Offer'],
+    }),
+    updateOffer: build.mutation<
+      void,
+      Pick<Offer, 'id'> & Partial<Pick<Offer, 'decision' | 'actualPayoutCents'>>
+    >({
+      queryFn: ({ id, ...changes }, api) =>
+        runQuery(api, ({ database }) => updateOffer(database, id, changes)),
+      invalidatesTags: ['Offer'],
+    }),
+    deleteOffer: build.mutation<void, string>({
+      queryFn: (id, api) => runQuery(api, ({ database }) => deleteOffer(database, id)),
+      invalidatesTags: ['Offer'],
+    }),
+  }),
+});
+
+export const {
+  useListOffersInfiniteQuery,
+  useGetOfferQuery,
+  useGetLastReadTimesQuery,
+  useSaveManualOfferMutation,
+  useUpdateOfferMutation,
+  useDeleteOfferMutation,
+} = offerApi;

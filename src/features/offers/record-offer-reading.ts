@@ -1,0 +1,41 @@
+import { shallowEqual } from 'react-redux';
+import { selectHasPremium } from '@/features/subscription/entitlement-slice';
+import type { OfferReading } from '@/services/offer-reader';
+import { selectFormatter } from '@/store/preferences-slice';
+import { recordsApi } from '@/store/records-api';
+import type { AppThunk } from '@/store/types';
+import { createOffer } from './create-offer';
+import { formatOverlayContent } from './format-overlay-content';
+import { isSameOffer, MERGE_WINDOW_MS, mergeOfferReading } from './merge-offer-reading';
+import { listOffersSeenSince, saveOffer } from './offer-repository';
+import { selectCriteria, selectReadablePlatforms } from './offer-settings-slice';
+
+/** The headless task: stores `reading` as a new or merged offer, then answers with its overlay. Idempotent. */
+export function recordOfferReading(reading: OfferReading): AppThunk {
+  return (dispatch, getState, { database, offerReader, createId }) => {
+    const state = getState();
+    // A reading can still be in flight when the driver switches its platform off.
+    if (!selectReadablePlatforms(state).includes(reading.platform)) {
+      offerReader?.completeReading(reading.readingId, null);
+      return;
+    }
+
+    const storedOffer = listOffersSeenSince(
+      database,
+      reading.platform,
+      reading.seenAtMs - MERGE_WINDOW_MS,
+    ).find((candidate) => isSameOffer(candidate, reading));
+    const offer = storedOffer
+      ? mergeOfferReading(storedOffer, reading)
+      : createOffer(createId(), reading, selectCriteria(state));
+    saveOffer(database, offer);
+
+    const overlay = selectHasPremium(state) ? formatOverlayContent(offer, selectFormatter(state)) : null;
+    offerReader?.completeReading(reading.readingId, overlay);
+
+    // A visible card is read every second, and most of those readings only move lastSeenAtMs.
+    const isUnchanged =
+      storedOffer && shallowEqual(offer, { ...storedOffer, lastSeenAtMs: offer.lastSeenAtMs });
+    if (!isUnchanged) dispatch(recordsApi.util.invalidateTags(['Offer']));
+  };
+}

@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { checkOffer } from '@tests/support/offer-steps';
+import { press, renderApp, runAndSettle, typeText } from '@tests/support/render-app';
+
+test('explains a borderline offer', async () => {
+  await renderApp();
+
+  await checkOffer('$14,38', '15.2', '30');
+
+  expect(screen.getByText('Good per hour, low per mile')).toBeVisible();
+  expect(screen.getByText('$9.82')).toBeVisible();
+  expect(screen.getByText('$15.20')).toBeVisible();
+});
+
+test('updates the verdict as the driver types', async () => {
+  await renderApp();
+  await checkOffer('5', '9', '30');
+
+  await typeText('Payout', '15');
+
+  expect(screen.getByText('Accept')).toBeVisible();
+});
+
+test('says why a number is ambiguous', async () => {
+  await renderApp();
+
+  await checkOffer('12', '8.500', '20');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Miles: 8.500 could mean thousands or decimals. Type 8500 or 8.50.',
+  );
+});
+
+test('clears the form', async () => {
+  await renderApp();
+  await checkOffer('12', '8', '20');
+
+  await press('Clear');
+
+  expect(screen.getByLabelText('Payout')).toHaveDisplayValue('');
+});
+
+test('asks for a payout before saving', async () => {
+  await renderApp();
+  await checkOffer('', '8', '20');
+
+  await press('Save offer');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Payout: Enter an amount.');
+});
+
+test('saves once on a double tap', async () => {
+  await renderApp();
+  await checkOffer('12', '8', '20');
+  const saveButton = screen.getByRole('button', { name: 'Save offer' });
+
+  await runAndSettle(() => [fireEvent.press(saveButton), fireEvent.press(saveButton)]);
+
+  expect(screen.getAllByText('$12.00 · Manual')).toHaveLength(1);
+});
+
+test('keeps the input after a failed save', async () => {
+  const { services } = await renderApp();
+  await checkOffer('12', '8', '20');
+  services.database.execSync('PRAGMA query_only = ON');
+
+  await press('Save offer');
+
+  expect(screen.getByText('Couldn’t save. Free up some storage and try again.')).toBeVisible();
+  expect(screen.getByLabelText('Payout')).toHaveDisplayValue('12');
+});
