@@ -1,0 +1,5 @@
+declare module 'sql.js/dist/sql-wasm-inline.js' {
+  export { default } from 'sql.js';
+}
+
+declare module '*.css';

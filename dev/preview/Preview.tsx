@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+import { App } from '@/app/App';
+import type { AppStore } from '@/app/create-store';
+import type { Runtime } from '@/app/runtime';
+import type { FakeServices } from '../fakes/create-fake-services';
+import { screenWidth } from './create-preview-services';
+import { DataControls } from './DataControls';
+import { DeviceControls } from './DeviceControls';
+import { FakeDialog } from './FakeDialog';
+import { FakeOverlay } from './FakeOverlay';
+import { OfferControls } from './OfferControls';
+import { useObservable } from './use-observable';
+import './preview.css';
+
+/** The app at phone size, beside the controls for its fakes. */
+export function Preview({ runtime, services }: { runtime: Runtime; services: FakeServices }): ReactNode {
+  const { offerReader, dialogs } = services;
+  const [store, setStore] = useState<AppStore | null>(null);
+  useEffect(() => void runtime.start().then(setStore, console.error), [runtime]);
+
+  return (
+    <div className="preview">
+      <main className="phone" style={{ width: useObservable(screenWidth) }}>
+        <App runtime={runtime} />
+        {offerReader && <FakeOverlay offerReader={offerReader} />}
+        <FakeDialog dialogs={dialogs} />
+      </main>
+      <aside className="panel" aria-label="Preview controls">
+        <DataControls runtime={runtime} />
+        {store && (
+          <StoreProvider store={store}>
+            <DeviceControls />
+            {offerReader && <OfferControls runtime={runtime} offerReader={offerReader} />}
+          </StoreProvider>
+        )}
+      </aside>
+    </div>
+  );
+}
