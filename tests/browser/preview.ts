@@ -1,0 +1,51 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+/** Drives the preview: the app inside `phone`, and the fakes through the control panel. */
+export class Preview {
+  readonly phone: Locator;
+  private readonly panel: Locator;
+
+  constructor(readonly page: Page) {
+    this.phone = page.locator('.phone');
+    this.panel = page.getByLabel('Preview controls');
+  }
+
+  async selectControl(label: string, option: string): Promise<void> {
+    await this.panel.getByLabel(label, { exact: true }).selectOption(option);
+  }
+
+  async clickControl(name: string): Promise<void> {
+    await this.panel.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses the first visible control whose accessible name contains `name`. */
+  async press(name: string | RegExp, role: 'button' | 'radio' | 'switch' | 'tab' = 'button'): Promise<void> {
+    await this.phone.getByRole(role, { name }).first().click();
+  }
+
+  async goBack(): Promise<void> {
+    await this.phone.getByLabel(/back$/i).filter({ visible: true }).click();
+  }
+
+  getField(label: string): Locator {
+    return this.phone.getByRole('textbox', { name: label, exact: true });
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.phone.getByText(text).filter({ visible: true }).first();
+  }
+}
+
+/** Opens the preview after a fresh install. A console error or an uncaught exception fails the test. */
+export const test = base.extend<{ preview: Preview }>({
+  preview: async ({ page }, provide) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await page.goto('/');
+    await provide(new Preview(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,42 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { startRuntime, type TestRuntime } from './start-runtime';
+
+/** Starts `action`, then lets promises, queries and navigation finish. An open dialog stays open. */
+export async function runAndSettle(action: () => unknown = () => {}) {
+  await act(async () => void action());
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+/** Renders the whole app, after a fresh install unless `app` is given. */
+export async function renderApp(app?: TestRuntime) {
+  const testRuntime = app ?? (await startRuntime());
+  render(<App runtime={testRuntime.runtime} />);
+  await runAndSettle();
+  return testRuntime;
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await runAndSettle(() => fireEvent.press(element));
+}
+
+export async function typeText(label: string, text: string) {
+  const element = await screen.findByLabelText(label);
+  await runAndSettle(() => fireEvent.changeText(element, text));
+}
+
+export async function setSwitch(name: string, isOn: boolean) {
+  const element = await screen.findByRole('switch', { name });
+  await runAndSettle(() => fireEvent(element, 'valueChange', isOn));
+}
+
+export async function openTab(name: string) {
+  const element = await screen.findByLabelText(name);
+  await runAndSettle(() => fireEvent.press(element));
+}
+
+/** Answers the open confirmation dialog. */
+export function answerDialog({ services }: TestRuntime, isConfirmed: boolean) {
+  return runAndSettle(() => services.dialogs.openDialog.get()!.answer(isConfirmed));
+}

@@ -1,0 +1,46 @@
+import { createRuntime } from '@/app/runtime';
+import { grantReaderConsent } from '@/features/offers/offer-settings-slice';
+import { recordOfferReading } from '@/features/offers/record-offer-reading';
+import { setEntitlement, type EntitlementStatus } from '@/features/subscription/entitlement-slice';
+import type { OfferReading } from '@/services/offer-reader';
+import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
+
+/** Starts the app with no screen, as a background task does. Passing earlier `services` simulates a restart. */
+export async function startRuntime(overrides: Partial<FakeServices> = {}) {
+  const services = await createFakeServices(overrides);
+  const runtime = createRuntime(services);
+  return { services, runtime, store: await runtime.start() };
+}
+
+export type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;
+
+export function setPremiumStatus({ store }: TestRuntime, status: EntitlementStatus) {
+  store.dispatch(setEntitlement({ status, expiresAtMs: null, productId: null }));
+}
+
+/** Starts the app for a premium driver who has set up offer reading. */
+export async function startReaderRuntime(overrides: Partial<FakeServices> = {}) {
+  const app = await startRuntime(overrides);
+  app.store.dispatch(grantReaderConsent());
+  app.services.offerReader?.status.set({ isEnabled: true, isConnected: true });
+  setPremiumStatus(app, 'active');
+  return app;
+}
+
+export function buildReading(overrides: Partial<OfferReading> = {}): OfferReading {
+  return {
+    readingId: 1,
+    seenAtMs: Date.now(),
+    platform: 'doordash',
+    payoutCents: 1200,
+    miles: 8,
+    minutes: 20,
+    isTimeEstimated: false,
+    isAddOn: false,
+    ...overrides,
+  };
+}
+
+export function sendReading({ runtime }: TestRuntime, overrides: Partial<OfferReading> = {}) {
+  return runtime.runTask(recordOfferReading(buildReading(overrides)));
+}
