@@ -5,6 +5,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '@/app/App';
 import { createRuntime } from '@/app/runtime';
 import { recordOfferReading } from '@/features/offers/record-offer-reading';
+import { registerTrackingTasks } from '@/features/tracking/register-tracking-tasks';
 import { createDeviceServices } from '@/services/device/create-device-services';
 import { OFFER_READING_TASK_KEY, type OfferReading } from '@/services/offer-reader';
 
@@ -15,6 +16,7 @@ AppRegistry.registerHeadlessTask(
   OFFER_READING_TASK_KEY,
   () => (reading: OfferReading) => runtime.runTask(recordOfferReading(reading)),
 );
+registerTrackingTasks(runtime.runTask);
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { runtime }));

@@ -5,7 +5,13 @@ import { insertSampleHistory, type HistorySize } from '../samples/sample-history
 import { ControlGroup } from './controls';
 import { resetPreview } from './create-preview-services';
 
-const PREVIEW_HISTORY_SIZE: HistorySize = { dayCount: 60, offerCount: 900 };
+const PREVIEW_HISTORY_SIZE: HistorySize = {
+  dayCount: 60,
+  offerCount: 900,
+  driveCount: 360,
+  earningCount: 420,
+  expenseCount: 40,
+};
 
 export function DataControls({ runtime }: { runtime: Runtime }): ReactNode {
   function loadSampleHistory(): void {

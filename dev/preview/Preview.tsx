@@ -4,12 +4,15 @@ import { App } from '@/app/App';
 import type { AppStore } from '@/app/create-store';
 import type { Runtime } from '@/app/runtime';
 import type { FakeServices } from '../fakes/create-fake-services';
+import { AddressControls } from './AddressControls';
 import { screenWidth } from './create-preview-services';
 import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
 import { FakeDialog } from './FakeDialog';
 import { FakeOverlay } from './FakeOverlay';
 import { OfferControls } from './OfferControls';
+import { SubscriptionControls } from './SubscriptionControls';
+import { TrackingControls } from './TrackingControls';
 import { useObservable } from './use-observable';
 import './preview.css';
 
@@ -32,6 +35,9 @@ export function Preview({ runtime, services }: { runtime: Runtime; services: Fak
           <StoreProvider store={store}>
             <DeviceControls />
             {offerReader && <OfferControls runtime={runtime} offerReader={offerReader} />}
+            <TrackingControls runtime={runtime} services={services} />
+            <AddressControls runtime={runtime} services={services} />
+            <SubscriptionControls runtime={runtime} services={services} />
           </StoreProvider>
         )}
       </aside>

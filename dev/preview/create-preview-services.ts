@@ -7,7 +7,7 @@ import { openSqlJsDatabase, type SqlJsDatabase } from '../fakes/sql-js-database'
 const DATABASE_KEY = 'database';
 
 /** Restores `observable` from localStorage, and stores each change. */
-function persistObservable<State>(key: string, observable: Observable<State>): Observable<State> {
+export function persistObservable<State>(key: string, observable: Observable<State>): Observable<State> {
   const storedJson = localStorage.getItem(key);
   if (storedJson) observable.set(JSON.parse(storedJson) as State);
   observable.subscribe(() => localStorage.setItem(key, JSON.stringify(observable.get())));

@@ -121,3 +121,12 @@
   font: inherit;
   cursor: pointer;
 }
+
+.phone input:is([type='date'], [type='time']) {
+  width: 100%;
+  min-height: 48px;
+  padding: 0;
+  border: 0;
+  background: none;
+  font: 400 15px Inter;
+}

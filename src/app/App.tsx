@@ -10,6 +10,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 import { AppSurface } from './AppSurface';
 import type { AppStore } from './create-store';
 import { FailedWriteNotice } from './FailedWriteNotice';
+import { ForegroundTasks } from './ForegroundTasks';
 import { RootNavigator } from './RootNavigator';
 import type { Runtime } from './runtime';
 import { StartupErrorScreen } from './StartupErrorScreen';
@@ -23,6 +24,7 @@ function ThemedApp(): ReactNode {
             <SnackbarProvider>
               <RootNavigator />
               <FailedWriteNotice />
+              <ForegroundTasks />
             </SnackbarProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -2,15 +2,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckOfferScreen } from '@/features/offers/screens/CheckOfferScreen';
-import { OfferDetailScreen } from '@/features/offers/screens/OfferDetailScreen';
-import { OfferReaderScreen } from '@/features/offers/screens/OfferReaderScreen';
-import { OfferSettingsScreen } from '@/features/offers/screens/OfferSettingsScreen';
-import { ReaderConsentScreen } from '@/features/offers/screens/ReaderConsentScreen';
 import { FONT_FAMILY, typography } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createNavigationTheme } from './navigation-theme';
 import type { RootStackParamList } from './routes';
+import { renderDeductionScreens } from './stack/deduction-screens';
+import { renderDriveScreens } from './stack/drive-screens';
+import { renderMoneyScreens } from './stack/money-screens';
+import { renderOfferScreens } from './stack/offer-screens';
+import { renderReportScreens } from './stack/report-screens';
+import { renderSettingsScreens } from './stack/settings-screens';
+import { renderSubscriptionScreens } from './stack/subscription-screens';
+import { renderTrackingScreens } from './stack/tracking-screens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -37,31 +40,14 @@ export function RootNavigator(): ReactNode {
           component={TabNavigator}
           options={{ headerShown: false, title: t('common.appName') }}
         />
-        <Stack.Screen
-          name="CheckOffer"
-          component={CheckOfferScreen}
-          options={{ title: t('offers.check.title') }}
-        />
-        <Stack.Screen
-          name="OfferDetail"
-          component={OfferDetailScreen}
-          options={{ title: t('offers.detail.title') }}
-        />
-        <Stack.Screen
-          name="OfferSettings"
-          component={OfferSettingsScreen}
-          options={{ title: t('offers.settings.title') }}
-        />
-        <Stack.Screen
-          name="OfferReader"
-          component={OfferReaderScreen}
-          options={{ title: t('reader.title') }}
-        />
-        <Stack.Screen
-          name="ReaderConsent"
-          component={ReaderConsentScreen}
-          options={{ title: t('reader.title') }}
-        />
+        {renderOfferScreens(Stack, t)}
+        {renderDriveScreens(Stack, t)}
+        {renderTrackingScreens(Stack, t)}
+        {renderDeductionScreens(Stack, t)}
+        {renderMoneyScreens(Stack, t)}
+        {renderSubscriptionScreens(Stack, t)}
+        {renderReportScreens(Stack, t)}
+        {renderSettingsScreens(Stack, t)}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
+import { DrivesScreen } from '@/features/drives/screens/DrivesScreen';
+import { ExpensesScreen } from '@/features/expenses/screens/ExpensesScreen';
 import { OffersScreen } from '@/features/offers/screens/OffersScreen';
+import { ProfitScreen } from '@/features/profit/screens/ProfitScreen';
+import { RecordingCard } from '@/features/tracking/components/RecordingCard';
 import { FONT_FAMILY, typography } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { TabParamList } from './routes';
@@ -20,6 +25,11 @@ function createTabOptions(title: string, icon: IconName, selectedIcon: IconName)
       <Icon name={focused ? selectedIcon : icon} color={focused ? 'accent' : 'secondaryText'} size={24} />
     ),
   };
+}
+
+/** Tracking depends on drives, so the app, rather than the drives feature, adds the recording card. */
+function DrivesTab(): ReactNode {
+  return <DrivesScreen header={<RecordingCard />} />;
 }
 
 export function TabNavigator(): ReactNode {
@@ -39,9 +49,29 @@ export function TabNavigator(): ReactNode {
       }}
     >
       <Tab.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={createTabOptions(t('tabs.dashboard'), 'home-outline', 'home')}
+      />
+      <Tab.Screen
+        name="Drives"
+        component={DrivesTab}
+        options={createTabOptions(t('tabs.drives'), 'car-outline', 'car')}
+      />
+      <Tab.Screen
         name="Offers"
         component={OffersScreen}
         options={createTabOptions(t('tabs.offers'), 'flash-outline', 'flash')}
+      />
+      <Tab.Screen
+        name="Expenses"
+        component={ExpensesScreen}
+        options={createTabOptions(t('tabs.expenses'), 'receipt-outline', 'receipt')}
+      />
+      <Tab.Screen
+        name="Profit"
+        component={ProfitScreen}
+        options={createTabOptions(t('tabs.profit'), 'stats-chart-outline', 'stats-chart')}
       />
     </Tab.Navigator>
   );

@@ -1,7 +1,9 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REGISTER, type Persistor } from 'redux-persist';
+import { deductionSlice } from '@/features/deduction/deduction-slice';
 import { offerSettingsSlice } from '@/features/offers/offer-settings-slice';
 import { entitlementSlice } from '@/features/subscription/entitlement-slice';
+import { trackingSlice } from '@/features/tracking/tracking-slice';
 import type { Services } from '@/services/services';
 import { preferencesSlice } from '@/store/preferences-slice';
 import { recordsApi } from '@/store/records-api';
@@ -14,6 +16,8 @@ const rootReducer = combineSlices(
   storageStatusSlice,
   preferencesSlice,
   offerSettingsSlice,
+  deductionSlice,
+  trackingSlice,
   entitlementSlice,
 );
 

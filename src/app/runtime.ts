@@ -1,5 +1,6 @@
 import { prepareDatabase } from '@/database/prepare-database';
 import { selectReadablePlatforms } from '@/features/offers/offer-settings-slice';
+import { ensureDefaultVehicle } from '@/features/vehicles/vehicle-repository';
 import { i18n } from '@/i18n/i18n';
 import { chooseLanguage } from '@/i18n/languages';
 import type { Services } from '@/services/services';
@@ -46,6 +47,11 @@ async function startApp(services: Services): Promise<PersistedStore> {
   observeState(store, selectReadablePlatforms, (platforms) =>
     services.offerReader?.setEnabledPlatforms(platforms),
   );
+  ensureDefaultVehicle(services.database, {
+    id: services.createId(),
+    name: i18n.t('vehicles.defaultName'),
+    createdAtMs: Date.now(),
+  });
   // redux-persist writes from a timer, and timers pause as soon as the app leaves the foreground.
   for (const sliceName of storedStateSchema.keyof().options) {
     observeState(

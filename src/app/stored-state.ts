@@ -1,7 +1,9 @@
 import { getStoredState, type Storage } from 'redux-persist';
 import { z } from 'zod';
+import { deductionSettingsSchema } from '@/features/deduction/deduction-slice';
 import { offerSettingsSchema } from '@/features/offers/offer-settings-slice';
 import { entitlementSchema } from '@/features/subscription/entitlement-slice';
+import { trackingSettingsSchema } from '@/features/tracking/tracking-slice';
 import type { Language } from '@/i18n/languages';
 import { preferencesSchema } from '@/store/preferences-slice';
 
@@ -12,6 +14,8 @@ export const STATE_VERSION = 1;
 export const storedStateSchema = z.object({
   preferences: preferencesSchema.prefault({}),
   offerSettings: offerSettingsSchema.prefault({}),
+  deduction: deductionSettingsSchema.prefault({}),
+  tracking: trackingSettingsSchema.prefault({}),
   entitlement: entitlementSchema.prefault({}),
 });
 export type StoredState = z.infer<typeof storedStateSchema>;

@@ -1,24 +1,10 @@
+import { ADDRESS_TABLES } from './version-1/address-tables';
+import { MILEAGE_TABLES } from './version-1/mileage-tables';
+import { MONEY_TABLES } from './version-1/money-tables';
+import { OFFER_TABLES } from './version-1/offer-tables';
+import { TRACKING_TABLES } from './version-1/tracking-tables';
+
 /** `PRAGMA user_version` is the count of applied entries. Append to this list; never edit a released entry. */
 export const MIGRATIONS: readonly string[] = [
-  `CREATE TABLE offers (
-     id TEXT PRIMARY KEY,
-     platform TEXT NOT NULL,
-     localDate TEXT NOT NULL,
-     receivedAtMs INTEGER NOT NULL,
-     lastSeenAtMs INTEGER NOT NULL,
-     payoutCents INTEGER,
-     miles REAL,
-     minutes REAL,
-     isTimeEstimated INTEGER NOT NULL,
-     isAddOn INTEGER NOT NULL,
-     minPerMileCents REAL NOT NULL,
-     minPerHourCents INTEGER NOT NULL,
-     carCostPerMileCents REAL NOT NULL,
-     verdict TEXT NOT NULL,
-     decision TEXT NOT NULL,
-     actualPayoutCents INTEGER
-   ) STRICT;
-   CREATE INDEX offersByDate ON offers (localDate, receivedAtMs, id);
-   CREATE INDEX offersByVerdict ON offers (verdict, localDate, receivedAtMs, id);
-   CREATE INDEX offersByLastSeen ON offers (platform, lastSeenAtMs);`,
+  [OFFER_TABLES, MONEY_TABLES, MILEAGE_TABLES, TRACKING_TABLES, ADDRESS_TABLES].join(''),
 ];

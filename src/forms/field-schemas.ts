@@ -61,3 +61,21 @@ export function createDistanceSchema(
 export function requireValue(schema: NumberFieldSchema, message: string): z.ZodType<number, string> {
   return schema.pipe(z.number({ error: message }));
 }
+
+const MAX_TEXT_LENGTH = 500;
+
+/** Trims a field's text, and turns an empty field into null. */
+export function createTextSchema(
+  { t }: Formatter,
+  maxLength: number = MAX_TEXT_LENGTH,
+): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, t('validation.textLength', { maxLength }))
+    .transform((text) => text || null);
+}
+
+export function createPastTimestampSchema({ t }: Formatter): z.ZodType<number, number> {
+  return z.number().refine((timestampMs) => timestampMs <= Date.now(), t('validation.future'));
+}

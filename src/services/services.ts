@@ -1,8 +1,18 @@
 import type { Storage } from 'redux-persist';
 import type { Database } from '@/database/database';
+import type { Billing } from './billing';
+import type { Connectivity } from './connectivity';
+import type { DateTimeInput } from './date-time-input';
 import type { Dialogs } from './dialogs';
+import type { EarlyAccessFlag } from './early-access-flag';
+import type { Files } from './files';
+import type { Geocoder } from './geocoder';
 import type { Haptics } from './haptics';
+import type { LocationService } from './location';
+import type { Notifications } from './notifications';
 import type { OfferReader } from './offer-reader';
+import type { PdfPrinter } from './pdf';
+import type { Sharing } from './sharing';
 
 /** Everything that the app needs from the device. The entry point hands in real or fake implementations. */
 export interface Services {
@@ -10,6 +20,17 @@ export interface Services {
   stateStorage: Storage;
   /** Null on iOS, where an app cannot read another app's screen. */
   offerReader: OfferReader | null;
+  location: LocationService;
+  notifications: Notifications;
+  /** Null in a build with no lookup URL. */
+  geocoder: Geocoder | null;
+  connectivity: Connectivity;
+  billing: Billing;
+  earlyAccessFlag: EarlyAccessFlag;
+  pdf: PdfPrinter;
+  files: Files;
+  sharing: Sharing;
+  DateTimeInput: DateTimeInput;
   dialogs: Dialogs;
   haptics: Haptics;
   createId(): string;

@@ -2,7 +2,7 @@ import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Services } from '@/services/services';
 
-export const RECORD_TAGS = ['Offer'] as const;
+export const RECORD_TAGS = ['Offer', 'Drive', 'Vehicle', 'Earning', 'Expense'] as const;
 
 /** The cache through which screens read and write SQLite records. Each feature injects its endpoints. */
 export const recordsApi = createApi({

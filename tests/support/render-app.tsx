@@ -1,5 +1,8 @@
+import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '@/app/App';
+import { emitAppState } from './app-state';
 import { startRuntime, type TestRuntime } from './start-runtime';
 
 /** Starts `action`, then lets promises, queries and navigation finish. An open dialog stays open. */
@@ -39,4 +42,24 @@ export async function openTab(name: string) {
 /** Answers the open confirmation dialog. */
 export function answerDialog({ services }: TestRuntime, isConfirmed: boolean) {
   return runAndSettle(() => services.dialogs.openDialog.get()!.answer(isConfirmed));
+}
+
+/** Sets one half of a date and time field, as in `pickDateTime('Started: date', '2027-01-09')`. */
+export async function pickDateTime(label: string, value: string) {
+  const element = await screen.findByLabelText(label);
+  await runAndSettle(() => fireEvent(element, 'change', { target: { value } }));
+}
+
+export async function pickOption(label: string, optionLabel: string) {
+  if (Platform.OS === 'ios') await press(new RegExp(`^${label}, `));
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .findLast((element) => element.props.accessibilityLabel === label)!;
+  const option = picker.props.children.find((item) => item.props.label === optionLabel);
+  await runAndSettle(() => picker.props.onValueChange(option.props.value));
+}
+
+/** Sends the app to the background and brings it back. */
+export function resumeApp() {
+  return runAndSettle(() => ['background', 'active'].forEach(emitAppState));
 }

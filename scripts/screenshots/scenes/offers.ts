@@ -1,6 +1,7 @@
 import { defineScene } from '../define-scene';
 
 defineScene('offer list and detail', async ({ preview, t, capture }) => {
+  await preview.press(t('tabs.offers'), 'tab');
   await capture('offers-empty');
   await preview.selectControl('Premium', 'active');
   await preview.clickControl('Load sample history');
@@ -16,6 +17,7 @@ defineScene('offer list and detail', async ({ preview, t, capture }) => {
 });
 
 defineScene('offer check', async ({ preview, t, capture }) => {
+  await preview.press(t('tabs.offers'), 'tab');
   await preview.press(t('offers.check.title'));
   await capture('offers-check-empty');
   await preview.getField(t('offers.check.payout')).fill('14.38');
@@ -27,11 +29,13 @@ defineScene('offer check', async ({ preview, t, capture }) => {
 });
 
 defineScene('offer settings', async ({ preview, t, capture }) => {
+  await preview.press(t('tabs.offers'), 'tab');
   await preview.press(t('offers.settings.title'));
   await capture('offers-settings');
 });
 
 defineScene('offer reader states', async ({ preview, t, capture }) => {
+  await preview.press(t('tabs.offers'), 'tab');
   await preview.press(t('reader.states.off.title'));
   await capture('offers-reader-off');
   await preview.press(t('reader.setUp'));
@@ -47,6 +51,7 @@ defineScene('offer reader states', async ({ preview, t, capture }) => {
 
 defineScene('offers on iOS', async ({ preview, t, capture }) => {
   await preview.selectControl('System', 'ios');
-  await preview.getText(t('reader.unsupported.title')).waitFor();
+  await preview.page.waitForEvent('load');
+  await preview.press(t('tabs.offers'), 'tab');
   await capture('offers-ios');
 });

@@ -6,13 +6,33 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 import type { OfferReader } from '../offer-reader';
 import type { Services } from '../services';
+import { createDeviceBilling } from './billing';
+import { createDeviceConnectivity } from './connectivity';
+import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { deviceDialogs } from './dialogs';
+import { createDeviceEarlyAccessFlag } from './early-access-flag';
+import { createDeviceFiles } from './files';
+import { createDeviceGeocoder } from './geocoder';
+import { createDeviceLocation } from './location';
+import { createDeviceNotifications } from './notifications';
+import { createDevicePdf } from './pdf';
+import { createDeviceSharing } from './sharing';
 
 export function createDeviceServices(): Services {
   return {
     database: openDatabaseSync('worthmile.db'),
     stateStorage: AsyncStorage,
     offerReader: requireOptionalNativeModule<OfferReader>('OfferReader'),
+    location: createDeviceLocation(),
+    notifications: createDeviceNotifications(),
+    geocoder: createDeviceGeocoder(),
+    connectivity: createDeviceConnectivity(),
+    billing: createDeviceBilling(),
+    earlyAccessFlag: createDeviceEarlyAccessFlag(),
+    pdf: createDevicePdf(),
+    files: createDeviceFiles(),
+    sharing: createDeviceSharing(),
+    DateTimeInput: DeviceDateTimeInput,
     dialogs: deviceDialogs,
     haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
     createId: randomUUID,

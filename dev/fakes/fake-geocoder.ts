@@ -1,0 +1,7 @@
+import type { Geocoder } from '@/services/geocoder';
+
+export interface FakeGeocoder extends Geocoder {}
+
+export function createFakeGeocoder(): FakeGeocoder {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Sharing } from '@/services/sharing';
+
+export interface FakeSharing extends Sharing {}
+
+export function createFakeSharing(): FakeSharing {
+  return {};
+}

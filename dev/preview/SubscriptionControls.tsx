@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import type { Runtime } from '@/app/runtime';
+import type { FakeServices } from '../fakes/create-fake-services';
+
+export function SubscriptionControls(_props: { runtime: Runtime; services: FakeServices }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
+export function resolvePendingAddresses(): AppThunk<Promise<void>> {
+  return async () => {};
+}

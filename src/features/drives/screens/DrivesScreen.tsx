@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DrivesScreen({ header }: { header: ReactNode }): ReactNode {
+  return header;
+}

@@ -1,0 +1,5 @@
+import type { BannerContent } from '@/components/ui/Banner';
+
+export function useTrackingBanners(): BannerContent[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { EarlyAccessFlag } from '../early-access-flag';
+
+export function createDeviceEarlyAccessFlag(): EarlyAccessFlag {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geocoder } from '../geocoder';
+
+export function createDeviceGeocoder(): Geocoder {
+  return {};
+}

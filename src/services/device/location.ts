@@ -1,0 +1,5 @@
+import type { LocationService } from '../location';
+
+export function createDeviceLocation(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfPrinter } from '../pdf';
+
+export function createDevicePdf(): PdfPrinter {
+  return {};
+}
