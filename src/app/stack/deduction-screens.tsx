@@ -4,6 +4,7 @@ import type { RootStack } from '../routes';
 
 export type DeductionParamList = {
   DeductionRates: undefined;
+  YearRates: { year: string };
 };
 
 export function renderDeductionScreens(_Stack: RootStack, _t: TFunction): ReactNode {

@@ -1,1 +1,6 @@
-export const deduction = {};
+export const deduction = {
+  banner: {
+    message: 'Tu deducción de {{year}} usa una tarifa predeterminada de {{rate}} por milla.',
+    action: 'Confirma la tarifa de {{year}}',
+  },
+};

@@ -1,1 +1,6 @@
-export const deduction = {};
+export const deduction = {
+  banner: {
+    message: '{{year}} vergi indirimin için varsayılan oran kullanılıyor: mil başına {{rate}}.',
+    action: '{{year}} oranını onayla',
+  },
+};
