@@ -17,3 +17,10 @@ export const earningSchema = z.object({
   note: z.string().nullable(),
 });
 export type Earning = z.infer<typeof earningSchema>;
+
+export function getTotalCents({
+  amountCents,
+  tipsCents,
+}: Pick<Earning, 'amountCents' | 'tipsCents'>): number {
+  return amountCents + tipsCents;
+}

@@ -1,1 +1,8 @@
-export const earnings = {};
+export const earnings = {
+  picker: {
+    label: 'Ingreso vinculado',
+    none: 'Ninguno',
+    hint: 'Es solo una referencia. El dinero nunca se cuenta dos veces.',
+    emptyHint: 'No hay ingresos registrados cerca de esta hora.',
+  },
+};
