@@ -1,7 +1,18 @@
-import type { PdfPrinter } from '@/services/pdf';
+import type { PdfPrinter, PdfRequest } from '@/services/pdf';
 
-export interface FakePdfPrinter extends PdfPrinter {}
+export interface FakePdfPrinter extends PdfPrinter {
+  /** The request behind each PDF, by URI. */
+  documents: Map<string, PdfRequest>;
+}
 
 export function createFakePdf(): FakePdfPrinter {
-  return {};
+  const documents = new Map<string, PdfRequest>();
+  return {
+    documents,
+    async printToFile(request) {
+      const uri = `file:///cache/${request.fileName}`;
+      documents.set(uri, request);
+      return uri;
+    },
+  };
 }

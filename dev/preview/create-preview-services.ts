@@ -3,6 +3,7 @@ import { clear, get, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 import { createObservable, type Observable } from '../fakes/observable';
 import { openSqlJsDatabase, type SqlJsDatabase } from '../fakes/sql-js-database';
+import { createBrowserFileServices } from './browser-files';
 
 const DATABASE_KEY = 'database';
 
@@ -35,6 +36,7 @@ export async function createPreviewServices(): Promise<FakeServices> {
   const services = await createFakeServices({
     database: await openPersistentDatabase(),
     stateStorage: AsyncStorage,
+    ...createBrowserFileServices(),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     ...(operatingSystem.get() === 'ios' && { offerReader: null }),
   });

@@ -1,1 +1,4 @@
-export interface Sharing {}
+export interface Sharing {
+  /** Opens the share sheet. Resolves when it closes; neither platform reports a cancellation. */
+  shareFile(uri: string, mimeType: string, dialogTitle: string): Promise<void>;
+}

@@ -1,5 +1,22 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import type { PdfPrinter } from '../pdf';
+import { prepareCacheFile } from './files';
 
 export function createDevicePdf(): PdfPrinter {
-  return {};
+  return {
+    async printToFile({ html, fileName, pageWidthPoints, pageHeightPoints }) {
+      const { uri } = await printToFileAsync({
+        html,
+        width: pageWidthPoints,
+        height: pageHeightPoints,
+        // Without this, Android's web view applies the system font scale to the document.
+        textZoom: 100,
+      });
+      // expo-print has no file name option.
+      const namedFile = prepareCacheFile(fileName);
+      await new File(uri).move(namedFile, { overwrite: true });
+      return namedFile.uri;
+    },
+  };
 }
