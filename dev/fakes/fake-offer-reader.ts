@@ -22,6 +22,10 @@ export function createFakeOfferReader(): FakeOfferReader {
     getStatus: status.get,
     addListener: (_eventName, listener) => ({ remove: status.subscribe(listener) }),
     setEnabledPlatforms: enabledPlatforms.set,
+    resetSettings() {
+      enabledPlatforms.set([]);
+      overlay.set(null);
+    },
     completeReading(readingId, content) {
       completedReadingIds.push(readingId);
       overlay.set(content);

@@ -46,6 +46,8 @@ export interface OfferReader {
   addListener(eventName: 'onStatusChange', listener: () => void): { remove(): void };
   /** Stored natively, so it applies while JavaScript is not running. No platform is enabled at first. */
   setEnabledPlatforms(platforms: GigPlatform[]): void;
+  /** Clears the stored platforms and overlay position, drops undelivered readings and hides the overlay. */
+  resetSettings(): void;
   /** Acknowledges a reading. `overlay` is shown only if that offer is still on screen. */
   completeReading(readingId: number, overlay: OverlayContent | null): void;
   /** Shows `overlay` with no offer on screen. It needs a connected service. */
