@@ -1,1 +1,24 @@
-export const profit = {};
+export const profit = {
+  periodLabel: 'Period',
+  periods: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  chartTitles: {
+    day: 'Running profit',
+    week: 'Profit by day',
+    month: 'Profit by day',
+    year: 'Profit by month',
+  },
+  chartSummary: '{{title}}. Highest: {{highest}}. Lowest: {{lowest}}.',
+  noRecords: 'Add earnings or expenses to see your profit here.',
+  shortDatePattern: 'MMM D',
+  hourPattern: 'h A',
+  earnings: 'Earnings',
+  tips: 'Includes {{amount}} in tips',
+  expensesDetail: 'Gas, upkeep and other costs',
+  workDistance: { mi: 'Work miles', km: 'Work km' },
+  profitRate: { mi: 'Profit per mile', km: 'Profit per km' },
+  deduction: 'Deduction',
+  deductionNote: 'The deduction lowers your taxable income. It isn’t part of profit.',
+  byPlatform: 'Earnings by platform',
+  report: 'Mileage report',
+  reportDetail: 'A PDF log for your taxes',
+};

@@ -1,1 +1,19 @@
-export const profit = {};
+export const profit = {
+  periodLabel: 'Período',
+  periods: { day: 'Día', week: 'Semana', month: 'Mes', year: 'Año' },
+  chartTitles: { day: 'Acumulado', week: 'Por día', month: 'Por día', year: 'Por mes' },
+  chartSummary: 'Ganancia. {{title}}. Máximo: {{highest}}. Mínimo: {{lowest}}.',
+  noRecords: 'Agrega ingresos o gastos para ver aquí tu ganancia.',
+  shortDatePattern: 'D MMM',
+  hourPattern: 'h A',
+  earnings: 'Ingresos',
+  tips: 'Incluye {{amount}} en propinas',
+  expensesDetail: 'Gasolina, taller y otros costos',
+  workDistance: { mi: 'Millas de trabajo', km: 'Km de trabajo' },
+  profitRate: { mi: 'Por milla', km: 'Por km' },
+  deduction: 'Deducción',
+  deductionNote: 'La deducción reduce tu ingreso sujeto a impuestos. No es parte de la ganancia.',
+  byPlatform: 'Ingresos por plataforma',
+  report: 'Informe de millas',
+  reportDetail: 'Un registro en PDF para tus impuestos',
+};

@@ -1,1 +1,19 @@
-export const profit = {};
+export const profit = {
+  periodLabel: 'Dönem',
+  periods: { day: 'Gün', week: 'Hafta', month: 'Ay', year: 'Yıl' },
+  chartTitles: { day: 'Biriken kâr', week: 'Günlük kâr', month: 'Günlük kâr', year: 'Aylık kâr' },
+  chartSummary: '{{title}}. En yüksek: {{highest}}. En düşük: {{lowest}}.',
+  noRecords: 'Kârını burada görmek için kazanç veya gider ekle.',
+  shortDatePattern: 'D MMM',
+  hourPattern: 'HH:mm',
+  earnings: 'Kazanç',
+  tips: '{{amount}} bahşiş dahil',
+  expensesDetail: 'Yakıt, bakım ve diğer masraflar',
+  workDistance: { mi: 'İş mili', km: 'İş km’si' },
+  profitRate: { mi: 'Mil başına kâr', km: 'Km başına kâr' },
+  deduction: 'Vergi indirimi',
+  deductionNote: 'Vergi indirimi, vergilendirilen gelirini düşürür. Kâra dahil değildir.',
+  byPlatform: 'Platforma göre kazanç',
+  report: 'Mil raporu',
+  reportDetail: 'Vergi beyanın için PDF döküm',
+};

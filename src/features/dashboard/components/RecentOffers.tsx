@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { QueryStatus } from '@/components/ui/StatusMessage';
+import { OfferRow } from '@/features/offers/components/OfferRow';
+import { useListRecentOffersQuery } from '../dashboard-api';
+
+export function RecentOffers(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useListRecentOffersQuery();
+  const offers = query.data;
+  if (!offers) return <QueryStatus query={query} />;
+  return (
+    <>
+      <SectionHeader title={t('dashboard.recentOffers')} />
+      <ListCard>
+        {offers.map((offer) => (
+          <OfferRow key={offer.id} offer={offer} />
+        ))}
+        {offers.length > 0 ? (
+          <LinkRow
+            title={t('dashboard.allOffers')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Offers' })}
+          />
+        ) : (
+          <LinkRow
+            icon="calculator-outline"
+            title={t('offers.empty.title')}
+            details={[t('dashboard.checkOffer')]}
+            onPress={() => navigation.navigate('CheckOffer')}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Formatter } from '@/i18n/formatter';
+import type { PeriodUnit } from '@/units/period';
+import type { LocalDate } from '@/units/time';
+import type { Period } from './profit-api';
+import type { ProfitInterval } from './profit-series';
+
+/** How many intervals lie between two labels of the time axis. */
+const LABEL_STRIDES: Record<PeriodUnit, number> = { day: 6, week: 1, month: 7, year: 2 };
+
+export interface ChartPoint {
+  /** Null for an interval that has not started. */
+  cents: number | null;
+  name: string;
+  axisLabel: string | null;
+}
+
+export function formatPeriod(
+  { unit, range }: Period,
+  today: LocalDate,
+  { t, formatDate, formatDay }: Formatter,
+): string {
+  const { firstDate, lastDate } = range;
+  if (unit === 'day') return formatDay(firstDate, today);
+  if (unit !== 'week') return formatDate(firstDate, unit === 'month' ? 'MMMM YYYY' : 'YYYY');
+  const shortPattern = t('profit.shortDatePattern');
+  const isThisYear = lastDate.slice(0, 4) >= today.slice(0, 4);
+  return `${formatDate(firstDate, shortPattern)} – ${formatDate(lastDate, isThisYear ? shortPattern : undefined)}`;
+}
+
+export function createChartPoints(
+  unit: PeriodUnit,
+  series: ProfitInterval[],
+  nowMs: number,
+  { t, formatDate }: Formatter,
+): ChartPoint[] {
+  const { name, axis } = {
+    day: { name: t('profit.hourPattern'), axis: t('profit.hourPattern') },
+    week: { name: t('dates.weekdayPattern'), axis: 'ddd' },
+    month: { name: t('dates.weekdayPattern'), axis: 'D' },
+    year: { name: 'MMMM', axis: 'MMM' },
+  }[unit];
+  return series.map(({ startMs, cents }, index) => ({
+    cents: startMs <= nowMs ? cents : null,
+    name: formatDate(startMs, name),
+    axisLabel: index % LABEL_STRIDES[unit] === 0 ? formatDate(startMs, axis) : null,
+  }));
+}
