@@ -47,5 +47,9 @@ CREATE TABLE drives (
 ) STRICT;
 CREATE INDEX drivesByDate ON drives (localDate, startAtMs, id);
 CREATE INDEX drivesByVehicle ON drives (vehicleId, startAtMs, id);
+CREATE INDEX drivesByModeAndDate ON drives (category = 'personal', localDate, startAtMs, id);
+CREATE INDEX drivesByVehicleAndDate ON drives (vehicleId, localDate, startAtMs, id);
+CREATE INDEX drivesByVehicleModeAndDate ON drives (vehicleId, category = 'personal', localDate, startAtMs, id);
+CREATE INDEX drivesWithTypedOdometer ON drives (vehicleId, startAtMs, id) WHERE isOdoStartTyped OR isOdoEndTyped;
 CREATE INDEX drivesByEarning ON drives (earningId) WHERE earningId IS NOT NULL;
 `;

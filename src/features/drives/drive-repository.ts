@@ -1,4 +1,5 @@
 import { upsertRow, type Database, type SqlRow } from '@/database/database';
+import { recalculateOdometer } from '@/features/vehicles/odometer-chain';
 import type { DateRange } from '@/units/period';
 import type { LocalDate } from '@/units/time';
 import type { Drive, DriveCategory } from './drive';
@@ -12,14 +13,35 @@ export function getDrive(database: Database, id: string): Drive | null {
   return row && convertDriveRow(row);
 }
 
-/** Call it inside a transaction. */
+function hasSameOdometerInputs(stored: Drive, drive: Drive): boolean {
+  return (
+    stored.vehicleId === drive.vehicleId &&
+    stored.startAtMs === drive.startAtMs &&
+    stored.distanceMiles === drive.distanceMiles &&
+    stored.isOdoStartTyped === drive.isOdoStartTyped &&
+    stored.isOdoEndTyped === drive.isOdoEndTyped &&
+    (!drive.isOdoStartTyped || stored.odoStart === drive.odoStart) &&
+    (!drive.isOdoEndTyped || stored.odoEnd === drive.odoEnd)
+  );
+}
+
+/** Ignores the odometer values in `drive` that are not typed, and calculates them. Call it inside a transaction. */
 export function saveDrive(database: Database, drive: Drive): void {
+  const stored = getDrive(database, drive.id);
+  if (stored && hasSameOdometerInputs(stored, drive)) {
+    upsertRow(database, 'drives', { ...drive, odoStart: stored.odoStart, odoEnd: stored.odoEnd });
+    return;
+  }
   upsertRow(database, 'drives', drive);
+  recalculateOdometer(database, stored ? [stored, drive] : [drive]);
 }
 
 /** Call it inside a transaction. */
 export function deleteDrive(database: Database, id: string): void {
+  const stored = getDrive(database, id);
+  if (!stored) return;
   database.runSync('DELETE FROM drives WHERE id = ?', [id]);
+  recalculateOdometer(database, [stored]);
 }
 
 export interface DailyMiles {

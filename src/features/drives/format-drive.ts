@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+import type { Drive, DriveCategory } from './drive';
+import { formatCoordinates } from './format-coordinates';
+
+export type DriveBadge = 'recording' | 'locating' | 'edited' | Drive['origin'];
+
+/** One end of a drive. */
+export interface DriveStop {
+  address: string | null;
+  coordinates: string | null;
+}
+
+function createStop(address: string | null, lat: number | null, lon: number | null): DriveStop {
+  return { address, coordinates: lat === null || lon === null ? null : formatCoordinates(lat, lon) };
+}
+
+export function getDriveStops(drive: Drive): [start: DriveStop, end: DriveStop] {
+  return [
+    createStop(drive.startAddress, drive.startLat, drive.startLon),
+    createStop(drive.endAddress, drive.endLat, drive.endLon),
+  ];
+}
+
+export function formatDriveStops(drive: Drive, t: TFunction): [start: string, end: string] {
+  const [start, end] = getDriveStops(drive);
+  const formatStop = (stop: DriveStop): string => stop.address ?? stop.coordinates ?? t('drives.noAddress');
+  return [formatStop(start), drive.status === 'recording' ? t('drives.inProgress') : formatStop(end)];
+}
+
+export function getDriveBadge(drive: Drive, hasGeocoder: boolean): DriveBadge {
+  if (drive.status === 'recording') return 'recording';
+  const hasUnresolvedStop = getDriveStops(drive).some((stop) => stop.coordinates && !stop.address);
+  if (hasGeocoder && hasUnresolvedStop) return 'locating';
+  return drive.status === 'edited' ? 'edited' : drive.origin;
+}
+
+/** The mode and category, as in "Work · Trip" or "Personal". */
+export function formatDrivePurpose(category: DriveCategory, t: TFunction): string {
+  return category === 'personal'
+    ? t('modes.personal')
+    : `${t('modes.work')} · ${t(`driveCategories.${category}`)}`;
+}
