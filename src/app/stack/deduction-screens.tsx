@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { DeductionRatesScreen } from '@/features/deduction/screens/DeductionRatesScreen';
+import { YearRatesScreen } from '@/features/deduction/screens/YearRatesScreen';
 import type { RootStack } from '../routes';
 
 export type DeductionParamList = {
@@ -7,6 +9,19 @@ export type DeductionParamList = {
   YearRates: { year: string };
 };
 
-export function renderDeductionScreens(_Stack: RootStack, _t: TFunction): ReactNode {
-  return null;
+export function renderDeductionScreens(Stack: RootStack, t: TFunction): ReactNode {
+  return (
+    <>
+      <Stack.Screen
+        name="DeductionRates"
+        component={DeductionRatesScreen}
+        options={{ title: t('deduction.title') }}
+      />
+      <Stack.Screen
+        name="YearRates"
+        component={YearRatesScreen}
+        options={({ route }) => ({ title: t('deduction.form.title', { year: route.params.year }) })}
+      />
+    </>
+  );
 }

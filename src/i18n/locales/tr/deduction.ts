@@ -1,6 +1,35 @@
 export const deduction = {
+  title: 'Vergi indirimi oranları',
+  currentRate: 'İş mili başına bugünkü oran',
+  example: '{{miles}} iş mili, vergiye tabi gelirinden {{amount}} düşer.',
+  taxYears: 'Vergi yılları',
+  rule: 'Her sürüş, başladığı günün oranını kullanır. Kişisel miller hiçbir zaman sayılmaz.',
+  showEarlierYear: 'Daha eski bir yıl göster',
+  dayPattern: 'D MMM',
+  sources: {
+    irs: { title: 'IRS oranı', detail: '{{year}} yılında iş sürüşleri için standart mil oranı.' },
+    custom: { title: 'Senin oranın', detail: '{{year}} oranını sen belirledin.' },
+    default: {
+      title: 'Onaylanmadı',
+      detail: 'Worthmile’da {{year}} için IRS oranı yok. irs.gov’da “standard mileage rates” diye ara.',
+    },
+  },
   banner: {
     message: '{{year}} vergi indirimin için varsayılan oran kullanılıyor: mil başına {{rate}}.',
     action: '{{year}} oranını onayla',
+  },
+  form: {
+    title: '{{year}} oranı',
+    rate: 'Mil başına oran',
+    firstRate: '1 Ocak’tan itibaren oran',
+    hasChange: 'Oran yıl içinde değişiyor',
+    changedRate: 'Yeni oran',
+    changeDate: 'Yeni oranın başlangıcı',
+    effect: 'Önceden kaydedilenler dahil, {{year}} yılındaki tüm iş sürüşlerine uygulanır.',
+    confirm: 'Oranı onayla',
+    restore: 'IRS oranını kullan',
+    restored: '{{year}} için artık IRS oranı geçerli',
+    rateError: 'Mil başına dolar tutarını gir, örneğin {{example}}.',
+    dateError: '{{year}} içinde, 1 Ocak’tan sonraki bir gün seç.',
   },
 };

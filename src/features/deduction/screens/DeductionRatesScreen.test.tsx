@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { TabNavigator } from '@/app/TabNavigator';
+import { updatePreferences } from '@/store/preferences-slice';
+import { pickDateTime, press, renderApp, runAndSettle, setSwitch, typeText } from '@tests/support/render-app';
+import { startRuntime } from '@tests/support/start-runtime';
+import { selectCustomRates } from '../deduction-slice';
+
+async function openRates() {
+  const app = await renderApp();
+  const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
+  await runAndSettle(() => navigation.navigate('DeductionRates'));
+  return app;
+}
+
+async function saveRate(year, text) {
+  await press(new RegExp(`^${year}`));
+  await typeText('Rate per mile', text);
+  await press(/^(Save|Confirm rate)$/);
+}
+
+function getCustomRates({ store }) {
+  return selectCustomRates(store.getState());
+}
+
+test('shows both periods of a year with a mid-year change', async () => {
+  await openRates();
+
+  expect(screen.getByRole('button', { name: /^2026/ })).toHaveTextContent(
+    /Jan 1 – Jun 30\$0\.725Jul 1 – Dec 31\$0\.76/,
+  );
+});
+
+test('confirming the default rate removes its banner', async () => {
+  await openRates();
+
+  await press(/Confirm the 2027 rate/);
+  await press('Confirm rate');
+
+  expect(screen.getByRole('button', { name: /^2027/ })).toHaveTextContent(/\$0\.725Your rate/);
+  expect(screen.queryByText('Confirm the 2027 rate')).toBeNull();
+});
+
+test('today’s rate follows an edit', async () => {
+  await openRates();
+
+  await saveRate('2027', '0,785');
+
+  expect(screen.getByText('100 work miles take $78.50 off your taxable income.')).toBeVisible();
+});
+
+test('a saved rate survives a restart', async () => {
+  const { services } = await openRates();
+  await saveRate('2027', '0.78');
+  screen.unmount();
+
+  const restartedApp = await startRuntime(services);
+
+  expect(getCustomRates(restartedApp)).toEqual({ 2027: [{ effectiveDate: '2027-01-01', centsPerMile: 78 }] });
+});
+
+test('saves a mid-year change', async () => {
+  const app = await openRates();
+  await press(/^2027/);
+
+  await setSwitch('Rate changes mid-year', true);
+  await typeText('New rate', '0.80');
+  await pickDateTime('New rate starts: date', '2027-09-15');
+  await press('Confirm rate');
+
+  expect(getCustomRates(app)[2027]).toEqual([
+    { effectiveDate: '2027-01-01', centsPerMile: 72.5 },
+    { effectiveDate: '2027-09-15', centsPerMile: 80 },
+  ]);
+});
+
+test('switching a mid-year change off ignores its invalid fields', async () => {
+  const app = await openRates();
+  await press(/^2026/);
+  await typeText('New rate', 'x');
+
+  await setSwitch('Rate changes mid-year', false);
+  await press('Save');
+
+  expect(getCustomRates(app)[2026]).toEqual([{ effectiveDate: '2026-01-01', centsPerMile: 72.5 }]);
+});
+
+test.each(['', '72.5'])('rejects the rate "%s"', async (text) => {
+  await openRates();
+
+  await saveRate('2027', text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter dollars per mile, like 0.725.');
+});
+
+test.each(['2026-01-01', '2027-07-01'])('rejects %s as the date of a change in 2026', async (date) => {
+  await openRates();
+  await press(/^2026/);
+
+  await pickDateTime('New rate starts: date', date);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Pick a day in 2026 after January 1.');
+});
+
+test('goes back to the IRS rate', async () => {
+  await openRates();
+  await saveRate('2025', '0.5');
+
+  await press(/^2025/);
+  await press('Use the IRS rate');
+
+  expect(screen.getByRole('button', { name: /^2025/ })).toHaveTextContent(/\$0\.70IRS rate/);
+});
+
+test('going back to the IRS rate can be undone', async () => {
+  await openRates();
+  await saveRate('2025', '0.5');
+  await press(/^2025/);
+  await press('Use the IRS rate');
+
+  await press('Undo');
+
+  expect(screen.getByRole('button', { name: /^2025/ })).toHaveTextContent(/\$0\.50Your rate/);
+});
+
+test('edits a year before the built-in rates', async () => {
+  const app = await openRates();
+
+  await press('Show an earlier year');
+  await saveRate('2023', '0.655');
+
+  expect(getCustomRates(app)[2023]).toEqual([{ effectiveDate: '2023-01-01', centsPerMile: 65.5 }]);
+});
+
+test('a rate is per mile when distances show in kilometers', async () => {
+  const app = await openRates();
+  await runAndSettle(() => app.store.dispatch(updatePreferences({ distanceUnit: 'km' })));
+
+  await saveRate('2027', '0.78');
+
+  expect(getCustomRates(app)[2027][0].centsPerMile).toBe(78);
+});
