@@ -19,7 +19,7 @@ export function YearRow({ year, customRates }: { year: string; customRates: Rate
   return (
     <LinkRow
       {...RATE_SOURCE_APPEARANCE[source]}
-      title={{ text: year, value: periodLines.at(-1)?.value }}
+      title={{ text: year, value: hasChange ? undefined : periodLines[0]?.value }}
       details={[formatter.t(`deduction.sources.${source}.title`), ...(hasChange ? periodLines : [])]}
       onPress={() => navigation.navigate('YearRates', { year })}
     />

@@ -45,7 +45,7 @@ test('today’s rate follows an edit', async () => {
 
   await saveRate('2027', '0,785');
 
-  expect(screen.getByText('100 work miles take $78.50 off your taxable income.')).toBeVisible();
+  expect(screen.getByText('100 work miles deduct $78.50.')).toBeVisible();
 });
 
 test('a saved rate survives a restart', async () => {

@@ -1,7 +1,7 @@
 export const deduction = {
   title: 'Deduction rates',
   currentRate: 'Today’s rate per work mile',
-  example: '{{miles}} work miles take {{amount}} off your taxable income.',
+  example: '{{miles}} work miles deduct {{amount}}.',
   taxYears: 'Tax years',
   rule: 'Each drive uses the rate for the day it started. Personal miles never count.',
   showEarlierYear: 'Show an earlier year',

@@ -1,7 +1,7 @@
 export const deduction = {
   title: 'Tarifas de deducción',
   currentRate: 'Tarifa de hoy por milla de trabajo',
-  example: '{{miles}} millas de trabajo restan {{amount}} de tus ingresos sujetos a impuestos.',
+  example: '{{miles}} millas de trabajo deducen {{amount}}.',
   taxYears: 'Años fiscales',
   rule: 'Cada recorrido usa la tarifa del día en que empezó. Las millas personales nunca cuentan.',
   showEarlierYear: 'Mostrar un año anterior',

@@ -1,7 +1,7 @@
 export const deduction = {
   title: 'Vergi indirimi oranları',
   currentRate: 'İş mili başına bugünkü oran',
-  example: '{{miles}} iş mili, vergiye tabi gelirinden {{amount}} düşer.',
+  example: '{{miles}} iş mili {{amount}} indirim sağlar.',
   taxYears: 'Vergi yılları',
   rule: 'Her sürüş, başladığı günün oranını kullanır. Kişisel miller hiçbir zaman sayılmaz.',
   showEarlierYear: 'Daha eski bir yıl göster',
