@@ -24,6 +24,9 @@ function createProject(platform, testMatch) {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
       '^@tests/(.*)$': '<rootDir>/tests/$1',
+      // Jest cannot resolve this entry point, whose package.json names a directory.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };

@@ -21,6 +21,14 @@ export const darkColors = {
   dangerFill: '#3A1C25',
   neutral: '#9FB1C5',
   neutralFill: '#1C3650',
+  chartBlue: '#3B82F6',
+  chartTeal: '#22B8CF',
+  chartPurple: '#9B7BF7',
+  chartOrange: '#FF9248',
+  chartPink: '#F783AC',
+  chartGreen: '#51CF66',
+  chartYellow: '#F5D547',
+  chartGray: '#8CA0B8',
 };
 
 export type Colors = typeof darkColors;
@@ -49,6 +57,14 @@ export const lightColors: Colors = {
   dangerFill: '#FDE8EA',
   neutral: '#55657C',
   neutralFill: '#E1E8F1',
+  chartBlue: '#2563EB',
+  chartTeal: '#0B93A8',
+  chartPurple: '#8659F0',
+  chartOrange: '#DE5F0B',
+  chartPink: '#E04A8A',
+  chartGreen: '#23964A',
+  chartYellow: '#A98200',
+  chartGray: '#6F8097',
 };
 
 /** A semantic color. `colors[tone]` is for text and icons, and `colors[`${tone}Fill`]` is their surface. */

@@ -32,6 +32,16 @@ interface GroupedListProps<Item> {
   emptyState: ReactElement;
 }
 
+/**
+ * The pages to draw. The previous argument's pages stay while the next ones load, which avoids a flash, but
+ * not after a failure, when they would sit under the wrong heading.
+ */
+export function getVisiblePages<Page>(
+  query: { isError: boolean } & Partial<Record<'data' | 'currentData', { pages: Page[] }>>,
+): Page[] {
+  return (query.isError ? query.currentData : query.data)?.pages ?? [];
+}
+
 /** Splits sorted `items` into runs with the same key. */
 export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): ListSection<Item>[] {
   const sections: ListSection<Item>[] = [];

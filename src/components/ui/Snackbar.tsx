@@ -7,14 +7,21 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const VISIBLE_DURATION_MS = 5000;
+const ACTION_VISIBLE_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 68;
 
 export interface SnackbarContent {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** What `action` applies to, so that the next message with the same key can add to it. */
+  batch?: { key: string; items: unknown[] };
 }
 
-const SnackbarContext = createContext<((content: SnackbarContent) => void) | null>(null);
+type ShowSnackbar = (
+  content: SnackbarContent | ((visibleContent: SnackbarContent | null) => SnackbarContent),
+) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () => void }): ReactNode {
   const { colors } = useTheme();
@@ -25,7 +32,7 @@ function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () =>
     // The keyboard would cover the snackbar.
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    const timer = setTimeout(onHide, content.action ? ACTION_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [content, onHide]);
 
@@ -65,7 +72,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 }
 
 /** Returns a function that shows a short message, replacing the one on screen. */
-export function useSnackbar(): (content: SnackbarContent) => void {
+export function useSnackbar(): ShowSnackbar {
   const showSnackbar = use(SnackbarContext);
   if (!showSnackbar) throw new Error('useSnackbar was called outside SnackbarProvider');
   return showSnackbar;

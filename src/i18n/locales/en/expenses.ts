@@ -1,4 +1,24 @@
 export const expenses = {
+  add: 'Add expense',
+  deleted_one: 'Expense deleted',
+  deleted_other: '{{count}} expenses deleted',
+  savedToMonth: 'Saved to {{month}}',
+  viewMonth: 'View',
+  empty: {
+    title: 'No expenses this month',
+    message: 'Log gas, tolls and other costs to see your real profit.',
+    action: 'Log an expense',
+  },
+  form: {
+    editTitle: 'Edit expense',
+    amount: 'Amount',
+    category: 'Category',
+    spentAt: 'Date and time',
+    vehicle: 'Vehicle',
+    noVehicle: 'No vehicle',
+    save: 'Save expense',
+    delete: 'Delete expense',
+  },
   categories: {
     gas: 'Gas',
     maintenance: 'Maintenance',

@@ -1,4 +1,24 @@
 export const expenses = {
+  add: 'Agregar gasto',
+  deleted_one: 'Gasto eliminado',
+  deleted_other: '{{count}} gastos eliminados',
+  savedToMonth: 'Guardado en {{month}}',
+  viewMonth: 'Ver',
+  empty: {
+    title: 'Sin gastos este mes',
+    message: 'Registra gasolina, peajes y otros costos para ver tu ganancia real.',
+    action: 'Registrar un gasto',
+  },
+  form: {
+    editTitle: 'Editar gasto',
+    amount: 'Monto',
+    category: 'Categoría',
+    spentAt: 'Fecha y hora',
+    vehicle: 'Vehículo',
+    noVehicle: 'Sin vehículo',
+    save: 'Guardar gasto',
+    delete: 'Eliminar gasto',
+  },
   categories: {
     gas: 'Gasolina',
     maintenance: 'Mantenimiento',

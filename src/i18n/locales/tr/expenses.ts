@@ -1,4 +1,24 @@
 export const expenses = {
+  add: 'Gider ekle',
+  deleted_one: 'Gider silindi',
+  deleted_other: '{{count}} gider silindi',
+  savedToMonth: '{{month}} ayına kaydedildi',
+  viewMonth: 'Göster',
+  empty: {
+    title: 'Bu ay gider yok',
+    message: 'Gerçek kârını görmek için yakıt, geçiş ücreti ve diğer masraflarını gir.',
+    action: 'Bir gider gir',
+  },
+  form: {
+    editTitle: 'Gideri düzenle',
+    amount: 'Tutar',
+    category: 'Kategori',
+    spentAt: 'Tarih ve saat',
+    vehicle: 'Araç',
+    noVehicle: 'Araç yok',
+    save: 'Gideri kaydet',
+    delete: 'Gideri sil',
+  },
   categories: {
     gas: 'Yakıt',
     maintenance: 'Bakım',
