@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Field } from '@/components/ui/Field';
+import { RecordFormActions } from '@/components/ui/RecordFormActions';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Columns, SpacedRow } from '@/components/ui/Stack';
+import { NumberField, TextField } from '@/components/ui/TextField';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { LocalDate } from '@/units/time';
+import { EARNING_PLATFORMS } from '../earning';
+import type { EarningDraft } from '../earning-form-schema';
+import { useEarningForm } from '../hooks/use-earning-form';
+import { LoggedTotalNotice } from './LoggedTotalNotice';
+
+function TotalRow({ totalCents }: { totalCents: number | null }): ReactNode {
+  const { t, formatMoney } = useFormatter();
+  const label = t('earnings.form.total');
+  const total = totalCents === null ? '—' : formatMoney(totalCents);
+  return (
+    <SpacedRow accessible role="group" aria-label={`${label}: ${total}`}>
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+      <AppText variant="title" isTabular>
+        {total}
+      </AppText>
+    </SpacedRow>
+  );
+}
+
+function OfferDate({ draft }: { draft: EarningDraft }): ReactNode {
+  const { t, formatDate, formatTime } = useFormatter();
+  return (
+    <Field label={t('earnings.form.earnedAt')} hint={t('earnings.form.offerHint')}>
+      <AppText variant="label">{`${formatDate(draft.localDate)} · ${formatTime(draft.earnedAtMs)}`}</AppText>
+    </Field>
+  );
+}
+
+interface EarningFormProps {
+  draft: EarningDraft;
+  visibleDate?: LocalDate;
+  onDelete?: () => void;
+}
+
+export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps): ReactNode {
+  const { t } = useFormatter();
+  const { control, totalCents, earningKey, submitForm } = useEarningForm(draft, visibleDate);
+  const platformLabel = t('earnings.form.platform');
+  const platformOptions = EARNING_PLATFORMS.map((value) => ({ value, label: t(`platforms.${value}`) }));
+
+  return (
+    <ScrollScreen
+      footer={<RecordFormActions recordType="earnings" onSave={submitForm} onDelete={onDelete} />}
+    >
+      <Card variant="summary">
+        <Columns>
+          <NumberField
+            control={control}
+            name="amountCents"
+            label={t('earnings.form.amount')}
+            prefix="$"
+            autoFocus={draft.amountCents === null}
+          />
+          <NumberField control={control} name="tipsCents" label={t('earnings.form.tips')} prefix="$" />
+        </Columns>
+        <TotalRow totalCents={totalCents} />
+      </Card>
+      <Card>
+        <Controller
+          control={control}
+          name="platform"
+          render={({ field: { value, onChange } }) => (
+            <Field label={platformLabel}>
+              <ChipGroup label={platformLabel} options={platformOptions} value={value} onChange={onChange} />
+            </Field>
+          )}
+        />
+        <LoggedTotalNotice earningKey={earningKey} />
+        {draft.offerId ? (
+          <OfferDate draft={draft} />
+        ) : (
+          <DateTimeField control={control} name="earnedAtMs" label={t('earnings.form.earnedAt')} />
+        )}
+        <TextField control={control} name="note" label={t('common.note')} />
+      </Card>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { Card } from '@/components/ui/Card';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { PickerField } from '@/components/ui/PickerField';
+import { RecordFormActions } from '@/components/ui/RecordFormActions';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { NumberField, TextField } from '@/components/ui/TextField';
+import type { Vehicle } from '@/features/vehicles/vehicle';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { LocalDate } from '@/units/time';
+import { EXPENSE_CATEGORIES } from '../expense';
+import type { ExpenseDraft } from '../expense-form-schema';
+import { useExpenseForm } from '../hooks/use-expense-form';
+
+interface ExpenseFormProps {
+  draft: ExpenseDraft;
+  vehicles: Vehicle[];
+  visibleDate?: LocalDate;
+  onDelete?: () => void;
+}
+
+export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseFormProps): ReactNode {
+  const { t } = useFormatter();
+  const { control, submitForm } = useExpenseForm(draft, visibleDate);
+  const categoryOptions = EXPENSE_CATEGORIES.map((value) => ({
+    value,
+    label: t(`expenses.categories.${value}`),
+  }));
+  const vehicleOptions = [
+    ...vehicles
+      .filter(({ id, isArchived }) => !isArchived || id === draft.vehicleId)
+      .map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: t('expenses.form.noVehicle') },
+  ];
+
+  return (
+    <ScrollScreen
+      footer={<RecordFormActions recordType="expenses" onSave={submitForm} onDelete={onDelete} />}
+    >
+      <Card variant="summary">
+        <NumberField
+          control={control}
+          name="amountCents"
+          label={t('expenses.form.amount')}
+          prefix="$"
+          size="title"
+          autoFocus={draft.amountCents === null}
+        />
+      </Card>
+      <Card>
+        <Controller
+          control={control}
+          name="category"
+          render={({ field: { value, onChange } }) => (
+            <PickerField
+              label={t('expenses.form.category')}
+              options={categoryOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+        <DateTimeField control={control} name="spentAtMs" label={t('expenses.form.spentAt')} />
+        <Controller
+          control={control}
+          name="vehicleId"
+          render={({ field: { value, onChange } }) => (
+            <PickerField
+              label={t('expenses.form.vehicle')}
+              options={vehicleOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+        <TextField control={control} name="note" label={t('common.note')} />
+      </Card>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,164 @@
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { upsertRow } from '@/database/database';
+import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
+import { buildExpense } from '@tests/support/money-records';
+import {
+  openTab,
+  pickDateTime,
+  pickOption,
+  press,
+  renderApp,
+  runAndSettle,
+  typeText,
+} from '@tests/support/render-app';
+import { startRuntime } from '@tests/support/start-runtime';
+import type { Expense } from '../expense';
+import { saveExpense } from '../expense-repository';
+
+/** Opens the form for a stored expense with `overrides`, or for a new one. */
+async function renderForm(overrides?: Partial<Expense>) {
+  const app = await startRuntime();
+  const { database } = app.services;
+  upsertRow(database, 'vehicles', {
+    id: 'archived',
+    name: 'Old Civic',
+    isDefault: false,
+    isArchived: true,
+    createdAtMs: 0,
+  });
+  if (overrides) saveExpense(database, buildExpense(overrides));
+  await renderApp(app);
+  await openTab('Expenses');
+  await press(overrides ? /Gas/ : 'Add expense');
+  return { ...app.services, listExpenses: () => database.getAllSync('SELECT * FROM expenses', []) };
+}
+
+async function listVehicleOptions() {
+  await pickOption('Vehicle', 'No vehicle');
+  return screen
+    .UNSAFE_getAllByType(Picker)
+    .at(-1)!
+    .props.children.map((item) => item.props.label);
+}
+
+test('saves a new expense, dated now and for the default vehicle', async () => {
+  const { database, listExpenses } = await renderForm();
+  const nowMs = Date.now();
+
+  await typeText('Amount', '15,5');
+  await pickOption('Category', 'Parking');
+  await typeText('Note (optional)', " O'Hare ");
+  await press('Save expense');
+
+  expect(listExpenses()).toEqual([
+    {
+      id: expect.any(String),
+      localDate: '2027-01-10',
+      spentAtMs: expect.closeTo(nowMs, -3),
+      category: 'parking',
+      amountCents: 1550,
+      vehicleId: getDefaultVehicle(database).id,
+      note: "O'Hare",
+    },
+  ]);
+});
+
+test('saves once on a double tap', async () => {
+  const { listExpenses } = await renderForm();
+  await typeText('Amount', '40');
+  const button = screen.getByRole('button', { name: 'Save expense' });
+
+  await runAndSettle(() => [button, button].forEach((element) => fireEvent.press(element)));
+
+  expect(listExpenses()).toHaveLength(1);
+});
+
+test.each([
+  ['', 'Enter an amount.'],
+  ['-1', 'Enter 0 or more.'],
+  ['100000', 'Enter less than $100,000.'],
+  ['1.2345', 'Use at most two decimals.'],
+  ['abc', 'Enter a number, like 12.50.'],
+])('rejects the amount %j with %j', async (amount, message) => {
+  await renderForm();
+
+  await typeText('Amount', amount);
+  await press('Save expense');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+test.each([
+  ['0', 0],
+  ['99999.99', 9_999_999],
+])('accepts the amount %j', async (amount, amountCents) => {
+  const { listExpenses } = await renderForm();
+
+  await typeText('Amount', amount);
+  await press('Save expense');
+
+  expect(listExpenses()).toMatchObject([{ amountCents }]);
+});
+
+test('rejects a time later today', async () => {
+  await renderForm();
+
+  await pickDateTime('Date and time: time', '12:30');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Pick a time that isn’t in the future.');
+});
+
+test('keeps the input after a failed save', async () => {
+  const { database } = await renderForm();
+  await typeText('Amount', '40');
+  jest.spyOn(database, 'runSync').mockImplementationOnce(() => {
+    throw new Error('Disk full');
+  });
+
+  await press('Save expense');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+});
+
+test('keeps the date of an expense from another time zone when only its amount changes', async () => {
+  const stored = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 9, 22).getTime() };
+  const { listExpenses } = await renderForm(stored);
+
+  await typeText('Amount', '41');
+  await press('Save expense');
+
+  expect(listExpenses()).toEqual([buildExpense({ ...stored, amountCents: 4100 })]);
+});
+
+test('links to the month of an expense that was saved outside the visible one', async () => {
+  await renderForm({});
+  await pickDateTime('Date and time: date', '2026-11-20');
+  await press('Save expense');
+  expect(screen.getByText('Saved to November 2026')).toBeVisible();
+
+  await press('View');
+
+  expect(screen.getByRole('button', { name: /Gas/ })).toHaveTextContent(/Nov 20, 2026/);
+});
+
+test('omits archived vehicles', async () => {
+  await renderForm();
+
+  expect(await listVehicleOptions()).not.toContain('Old Civic');
+});
+
+test('lists the archived vehicle that the expense already has', async () => {
+  await renderForm({ vehicleId: 'archived' });
+
+  expect(await listVehicleOptions()).toContain('Old Civic');
+});
+
+test('deletes an edited expense without asking to discard the edit', async () => {
+  await renderForm({});
+  await typeText('Amount', '41');
+
+  await press('Delete expense');
+
+  expect(screen.getByText('No expenses this month')).toBeVisible();
+});
