@@ -14,8 +14,7 @@ CREATE TABLE offers (
   minPerHourCents INTEGER NOT NULL,
   carCostPerMileCents REAL NOT NULL,
   verdict TEXT NOT NULL,
-  decision TEXT NOT NULL,
-  actualPayoutCents INTEGER
+  decision TEXT NOT NULL
 ) STRICT;
 CREATE INDEX offersByDate ON offers (localDate, receivedAtMs, id);
 CREATE INDEX offersByVerdict ON offers (verdict, localDate, receivedAtMs, id);

@@ -21,7 +21,6 @@ export function createOffer(id: string, source: OfferSource, criteria: OfferCrit
     ...criteria,
     verdict: evaluateOffer(source, criteria).verdict,
     decision: 'unknown',
-    actualPayoutCents: null,
   };
 }
 

@@ -13,6 +13,7 @@ import {
   type OfferCursor,
   type OfferPage,
 } from './offer-repository';
+import { saveReceivedPayout, type ReceivedPayout } from './received-payout';
 
 export const offerApi = recordsApi.injectEndpoints({
   endpoints: (build) => ({
@@ -40,17 +41,19 @@ export const offerApi = recordsApi.injectEndpoints({
         ),
       invalidatesTags: ['Offer'],
     }),
-    updateOffer: build.mutation<
-      void,
-      Pick<Offer, 'id'> & Partial<Pick<Offer, 'decision' | 'actualPayoutCents'>>
-    >({
+    updateOffer: build.mutation<void, Pick<Offer, 'id' | 'decision'>>({
       queryFn: ({ id, ...changes }, api) =>
         runQuery(api, ({ database }) => updateOffer(database, id, changes)),
       invalidatesTags: ['Offer'],
     }),
+    saveReceivedPayout: build.mutation<void, { offer: Offer; payout: ReceivedPayout }>({
+      queryFn: ({ offer, payout }, api) =>
+        runQuery(api, (services) => saveReceivedPayout(services, offer, payout)),
+      invalidatesTags: ['Earning'],
+    }),
     deleteOffer: build.mutation<void, string>({
       queryFn: (id, api) => runQuery(api, ({ database }) => deleteOffer(database, id)),
-      invalidatesTags: ['Offer'],
+      invalidatesTags: ['Offer', 'Earning'],
     }),
   }),
 });
@@ -61,5 +64,6 @@ export const {
   useGetLastReadTimesQuery,
   useSaveManualOfferMutation,
   useUpdateOfferMutation,
+  useSaveReceivedPayoutMutation,
   useDeleteOfferMutation,
 } = offerApi;

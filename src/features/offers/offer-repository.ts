@@ -28,6 +28,7 @@ export function saveOffer(database: Database, offer: Offer): void {
   upsertRow(database, 'offers', offer);
 }
 
+/** The offer's earning stays, without its `offerId`. */
 export function deleteOffer(database: Database, id: string): void {
   database.runSync('DELETE FROM offers WHERE id = ?', [id]);
 }
@@ -37,11 +38,7 @@ export function getOffer(database: Database, id: string): Offer | null {
   return row && convertRow(row);
 }
 
-export function updateOffer(
-  database: Database,
-  id: string,
-  changes: Partial<Pick<Offer, 'decision' | 'actualPayoutCents'>>,
-): void {
+export function updateOffer(database: Database, id: string, changes: Pick<Offer, 'decision'>): void {
   const offer = getOffer(database, id);
   if (!offer) throw new RangeError(`Offer ${id} does not exist`);
   saveOffer(database, { ...offer, ...changes });

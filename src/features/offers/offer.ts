@@ -29,7 +29,6 @@ export const offerSchema = offerCriteriaSchema.extend({
   isAddOn: z.boolean(),
   verdict: z.enum(VERDICTS),
   decision: z.enum(DECISIONS),
-  actualPayoutCents: z.int().nonnegative().nullable(),
 });
 export type Offer = z.infer<typeof offerSchema>;
 

@@ -1,46 +1,77 @@
-import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useSnackbar } from '@/components/ui/Snackbar';
+import { Column, Columns } from '@/components/ui/Stack';
 import { NumberField } from '@/components/ui/TextField';
-import { createMoneySchema } from '@/forms/field-schemas';
+import { getTotalCents, type Earning } from '@/features/earnings/earning';
+import { useDeleteEarning } from '@/features/earnings/hooks/use-delete-earning';
 import { useDiscardGuard } from '@/forms/use-discard-guard';
+import { useRevalidation } from '@/forms/use-revalidation';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
 import type { Offer } from '../offer';
-import { useUpdateOfferMutation } from '../offer-api';
+import { useSaveReceivedPayoutMutation } from '../offer-api';
+import { createPayoutFormSchema, formatPayoutInput, type ReceivedPayout } from '../received-payout';
 
-export function ReceivedPayoutForm({ offer }: { offer: Offer }): ReactNode {
+interface ReceivedPayoutFormProps {
+  offer: Offer;
+  /** The offer's earning, which is its payout received. */
+  earning: Earning | null;
+}
+
+export function ReceivedPayoutForm({ offer, earning }: ReceivedPayoutFormProps): ReactNode {
   const formatter = useFormatter();
-  const { t, formatMoneyInput } = formatter;
+  const { t } = formatter;
   const save = useSave();
   const showSnackbar = useSnackbar();
-  const [updateOffer] = useUpdateOfferMutation();
-  const { control, formState, handleSubmit, reset } = useSchemaForm(
-    z.object({ amount: createMoneySchema(formatter) }),
-    {
-      amount: formatMoneyInput(offer.actualPayoutCents),
-    },
+  const deleteEarning = useDeleteEarning();
+  const [saveReceivedPayout] = useSaveReceivedPayoutMutation();
+  const storedInput = useMemo(
+    () =>
+      formatPayoutInput(
+        earning && { totalCents: getTotalCents(earning), tipsCents: earning.tipsCents },
+        formatter,
+      ),
+    [earning, formatter],
   );
+  const form = useSchemaForm(createPayoutFormSchema(earning !== null, formatter), storedInput);
+  const { control, formState, handleSubmit, reset } = form;
+  useRevalidation(form, { sourceName: 'totalCents', targetName: 'tipsCents' });
   useDiscardGuard(formState.isDirty);
 
-  const savePayout = handleSubmit(async ({ amount }) => {
-    if (!(await save(() => updateOffer({ id: offer.id, actualPayoutCents: amount }).unwrap()))) return;
-    reset({ amount: formatMoneyInput(amount) });
+  // The earning also changes in its own form and through Undo.
+  useEffect(() => reset(storedInput, { keepFieldsRef: true }), [reset, storedInput]);
+
+  async function savePayout(payout: ReceivedPayout): Promise<void> {
+    if (!(await save(() => saveReceivedPayout({ offer, payout }).unwrap()))) return;
+    reset(formatPayoutInput(payout, formatter), { keepFieldsRef: true });
     showSnackbar({ message: t('common.saved') });
+  }
+
+  const submitForm = handleSubmit(async (payout) => {
+    if (payout) await savePayout(payout);
+    else if (earning) await deleteEarning(earning.id);
   });
 
   return (
     <>
-      <NumberField
-        control={control}
-        name="amount"
-        prefix="$"
-        label={t('offers.detail.received')}
-        hint={t('offers.detail.receivedHint')}
-      />
-      {formState.isDirty && <Button label={t('common.save')} onPress={savePayout} />}
+      <Column gap="sm">
+        <Columns>
+          <NumberField control={control} name="totalCents" prefix="$" label={t('offers.detail.received')} />
+          <NumberField
+            control={control}
+            name="tipsCents"
+            prefix="$"
+            label={t('offers.detail.receivedTips')}
+          />
+        </Columns>
+        <AppText variant="caption" color="secondaryText">
+          {t('offers.detail.receivedHint')}
+        </AppText>
+      </Column>
+      {formState.isDirty && <Button label={t('common.save')} onPress={submitForm} />}
     </>
   );
 }

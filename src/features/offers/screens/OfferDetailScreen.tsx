@@ -9,6 +9,9 @@ import { Footnote } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { QueryStatus } from '@/components/ui/StatusMessage';
+import { EarningLink } from '@/features/earnings/components/EarningLink';
+import { getTotalCents } from '@/features/earnings/earning';
+import { useGetOfferEarningQuery } from '@/features/earnings/earning-api';
 import { useConfirmedDelete } from '@/hooks/use-confirmed-delete';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLeaveWhenDeleted } from '@/hooks/use-leave-when-deleted';
@@ -56,18 +59,23 @@ function DecisionField({ offer }: { offer: Offer }): ReactNode {
 }
 
 export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string }>): ReactNode {
-  const { t } = useFormatter();
+  const { t, formatMoney } = useFormatter();
   const confirmDelete = useConfirmedDelete();
   const [deleteOffer] = useDeleteOfferMutation();
   const query = useGetOfferQuery(route.params.offerId);
+  const earningQuery = useGetOfferEarningQuery(route.params.offerId);
   const offer = query.data;
+  const earning = earningQuery.data;
   useLeaveWhenDeleted(offer);
   if (!offer) return <QueryStatus query={query} />;
+  if (earning === undefined) return <QueryStatus query={earningQuery} />;
 
   function removeOffer(): void {
     void confirmDelete({
       title: t('offers.detail.deleteTitle'),
-      message: t('offers.detail.deleteMessage'),
+      message: earning
+        ? t('offers.detail.deleteKeepsEarning', { amount: formatMoney(getTotalCents(earning)) })
+        : t('offers.detail.deleteMessage'),
       deleteRecord: () => deleteOffer(route.params.offerId).unwrap(),
     });
   }
@@ -89,8 +97,9 @@ export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string
       {offer.isAddOn && <Footnote>{t('offers.detail.addOnNote')}</Footnote>}
       <Card>
         <DecisionField offer={offer} />
-        <ReceivedPayoutForm offer={offer} />
+        <ReceivedPayoutForm offer={offer} earning={earning} />
       </Card>
+      {earning && <EarningLink earning={earning} />}
     </ScrollScreen>
   );
 }

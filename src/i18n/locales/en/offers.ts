@@ -47,11 +47,15 @@ export const offers = {
     decision: 'What did you do?',
     received: 'Payout received',
     receivedHint: 'What you were paid in the end, with tips.',
+    receivedTips: 'Of that, tips',
+    tipsExceedPayout: 'Tips can’t be more than the payout.',
     estimateNote: '~ The offer showed a deadline but no duration, so the time runs until that deadline.',
     addOnNote: 'This was an add-on. Its numbers are on top of the delivery you already had.',
     delete: 'Delete offer',
     deleteTitle: 'Delete this offer?',
     deleteMessage: 'This can’t be undone.',
+    deleteKeepsEarning:
+      'The {{amount}} you received stays in your earnings. Deleting the offer can’t be undone.',
   },
   settings: {
     title: 'Offer settings',

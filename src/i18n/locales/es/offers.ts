@@ -47,12 +47,16 @@ export const offers = {
     decision: '¿Qué hiciste?',
     received: 'Pago recibido',
     receivedHint: 'Lo que te pagaron al final, con propinas.',
+    receivedTips: 'De eso, propinas',
+    tipsExceedPayout: 'Las propinas no pueden superar el pago.',
     estimateNote:
       '~ La oferta mostraba una hora límite y no una duración, así que el tiempo cuenta hasta esa hora.',
     addOnNote: 'Fue un pedido adicional. Sus números se suman a la entrega que ya tenías.',
     delete: 'Eliminar oferta',
     deleteTitle: '¿Eliminar esta oferta?',
     deleteMessage: 'No se puede deshacer.',
+    deleteKeepsEarning:
+      'El pago de {{amount}} se queda en tus ingresos. Eliminar la oferta no se puede deshacer.',
   },
   settings: {
     title: 'Ajustes de ofertas',
