@@ -1,7 +1,20 @@
 import type { EarlyAccessFlag } from '@/services/early-access-flag';
+import { createObservable, type Observable } from './observable';
 
-export interface FakeEarlyAccessFlag extends EarlyAccessFlag {}
+export const FLAG_RESPONSES = ['off', 'on', 'timeout'] as const;
+type FlagResponse = (typeof FLAG_RESPONSES)[number];
+
+export interface FakeEarlyAccessFlag extends EarlyAccessFlag {
+  response: Observable<FlagResponse>;
+}
 
 export function createFakeEarlyAccessFlag(): FakeEarlyAccessFlag {
-  return {};
+  const response = createObservable<FlagResponse>('off');
+  return {
+    response,
+    async fetchIsEnabled() {
+      if (response.get() === 'timeout') throw new Error('The early-access request timed out');
+      return response.get() === 'on';
+    },
+  };
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ENTITLEMENT_STATUSES, setEntitlement } from '@/features/subscription/entitlement-slice';
 import { LANGUAGES } from '@/i18n/languages';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { THEME_PREFERENCES, updatePreferences } from '@/store/preferences-slice';
@@ -11,7 +10,6 @@ import { useObservable } from './use-observable';
 export function DeviceControls(): ReactNode {
   const dispatch = useAppDispatch();
   const preferences = useAppSelector((state) => state.preferences);
-  const entitlement = useAppSelector((state) => state.entitlement);
   return (
     <ControlGroup title="Phone">
       <SelectControl
@@ -46,12 +44,6 @@ export function DeviceControls(): ReactNode {
         options={THEME_PREFERENCES}
         value={preferences.theme}
         onChange={(theme) => dispatch(updatePreferences({ theme }))}
-      />
-      <SelectControl
-        label="Premium"
-        options={ENTITLEMENT_STATUSES}
-        value={entitlement.status}
-        onChange={(status) => dispatch(setEntitlement({ ...entitlement, status }))}
       />
     </ControlGroup>
   );

@@ -1,8 +1,9 @@
 import { createRuntime } from '@/app/runtime';
 import { grantReaderConsent } from '@/features/offers/offer-settings-slice';
 import { recordOfferReading } from '@/features/offers/record-offer-reading';
-import { setEntitlement, type EntitlementStatus } from '@/features/subscription/entitlement-slice';
+import type { EntitlementStatus } from '@/features/subscription/entitlement-slice';
 import type { OfferReading } from '@/services/offer-reader';
+import { applyPremiumStatus } from '@dev/fakes/apply-premium-status';
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
 
 /** Starts the app with no screen, as a background task does. Passing earlier `services` simulates a restart. */
@@ -14,8 +15,8 @@ export async function startRuntime(overrides: Partial<FakeServices> = {}) {
 
 export type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;
 
-export function setPremiumStatus({ store }: TestRuntime, status: EntitlementStatus) {
-  store.dispatch(setEntitlement({ status, expiresAtMs: null, productId: null }));
+export function setPremiumStatus({ services, store }: TestRuntime, status: EntitlementStatus) {
+  applyPremiumStatus(services, store.dispatch, status);
 }
 
 /** Starts the app for a premium driver who has set up offer reading. */

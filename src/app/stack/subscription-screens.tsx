@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { Paywall } from '@/features/subscription/components/Paywall';
+import { PaywallScreen } from '@/features/subscription/screens/PaywallScreen';
 import type { RootStack } from '../routes';
 
 export type SubscriptionParamList = {
@@ -8,5 +8,5 @@ export type SubscriptionParamList = {
 };
 
 export function renderSubscriptionScreens(Stack: RootStack, t: TFunction): ReactNode {
-  return <Stack.Screen name="Paywall" component={Paywall} options={{ title: t('subscription.title') }} />;
+  return <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: t('subscription.title') }} />;
 }

@@ -1,29 +1,44 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { STORE_STATUSES, type StoreEntitlement } from '@/services/billing';
 
-export const ENTITLEMENT_STATUSES = ['none', 'trial', 'active', 'expired', 'earlyAccess'] as const;
-export type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
+export type EntitlementStatus = StoreEntitlement['status'] | 'earlyAccess';
 
-const PREMIUM_STATUSES: readonly EntitlementStatus[] = ['trial', 'active', 'earlyAccess'];
-
+/** The last answers of the store and of the early-access flag. Each is cached without changing the other. */
 export const entitlementSchema = z.object({
-  status: z.enum(ENTITLEMENT_STATUSES).default('none'),
+  status: z.enum(STORE_STATUSES).default('none'),
   expiresAtMs: z.int().nullable().default(null),
   productId: z.string().nullable().default(null),
+  isEarlyAccess: z.boolean().default(false),
 });
-export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export function isSubscribed({ status }: StoreEntitlement): boolean {
+  return status === 'trial' || status === 'active';
+}
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: entitlementSchema.parse({}),
   reducers: {
-    setEntitlement: (_state, action: PayloadAction<Entitlement>) => action.payload,
+    setEntitlement(state, action: PayloadAction<StoreEntitlement>) {
+      state.status = action.payload.status;
+      state.expiresAtMs = action.payload.expiresAtMs;
+      state.productId = action.payload.productId;
+    },
+    setEarlyAccess(state, action: PayloadAction<boolean>) {
+      state.isEarlyAccess = action.payload;
+    },
   },
   selectors: {
     /** The one access check for every premium feature. */
-    selectHasPremium: (state) => PREMIUM_STATUSES.includes(state.status),
+    selectHasPremium: (state) => isSubscribed(state) || state.isEarlyAccess,
+    selectStoreEntitlement: (state): StoreEntitlement => state,
+    /** A subscription outranks early access, so a paying driver always sees it. */
+    selectEntitlementStatus: (state): EntitlementStatus =>
+      state.isEarlyAccess && !isSubscribed(state) ? 'earlyAccess' : state.status,
   },
 });
 
-export const { setEntitlement } = entitlementSlice.actions;
-export const { selectHasPremium } = entitlementSlice.selectors;
+export const { setEntitlement, setEarlyAccess } = entitlementSlice.actions;
+export const { selectHasPremium, selectStoreEntitlement, selectEntitlementStatus } =
+  entitlementSlice.selectors;

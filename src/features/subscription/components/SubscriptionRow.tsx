@@ -3,16 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/ui/ListRow';
 import { useAppSelector } from '@/store/hooks';
+import { selectHasPremium } from '../entitlement-slice';
+import { useStatusText } from '../hooks/use-status-text';
 
 export function SubscriptionRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useAppSelector((state) => state.entitlement.status);
+  const { title, endDate } = useStatusText();
   return (
     <LinkRow
       icon="sparkles-outline"
+      tone={useAppSelector(selectHasPremium) ? 'success' : 'accent'}
       title={t('subscription.title')}
-      details={[t(`subscription.statuses.${status}`)]}
+      details={endDate ? [title, endDate] : [title]}
       onPress={() => navigation.navigate('Paywall')}
     />
   );

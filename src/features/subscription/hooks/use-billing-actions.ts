@@ -1,0 +1,56 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '@/components/ui/Snackbar';
+import { getBillingFailure, type BillingFailure } from '@/services/billing';
+import { useServices } from '@/services/services-context';
+import { useAppDispatch } from '@/store/hooks';
+import { isSubscribed } from '../entitlement-slice';
+import { cacheStoreEntitlement } from '../refresh-entitlement';
+
+export type BillingAction = 'startTrial' | 'subscribe' | 'restore';
+export type NoticeKind = Exclude<BillingFailure, 'cancelled'> | 'pending' | 'suspended' | 'nothingToRestore';
+
+export interface BillingActions {
+  runningAction: BillingAction | null;
+  /** Why the last action gave no access. Null after a success or a cancellation. */
+  notice: NoticeKind | null;
+  /** A call made while another runs is ignored. */
+  runAction(action: BillingAction): Promise<void>;
+}
+
+export function useBillingActions(): BillingActions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const { billing, haptics } = useServices();
+  const isRunning = useRef(false);
+  const [runningAction, setRunningAction] = useState<BillingAction | null>(null);
+  const [notice, setNotice] = useState<NoticeKind | null>(null);
+
+  async function runAction(action: BillingAction): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setRunningAction(action);
+    setNotice(null);
+    try {
+      const entitlement = await billing[action]();
+      dispatch(cacheStoreEntitlement(entitlement));
+      if (isSubscribed(entitlement)) {
+        haptics.playLightImpact();
+        showSnackbar({ message: t(action === 'restore' ? 'subscription.restored' : 'subscription.welcome') });
+      } else if (entitlement.status === 'pending' || entitlement.status === 'suspended') {
+        setNotice(entitlement.status);
+      } else {
+        setNotice(action === 'restore' ? 'nothingToRestore' : 'unknown');
+      }
+    } catch (error) {
+      const failure = getBillingFailure(error);
+      if (failure !== 'cancelled') setNotice(failure);
+    } finally {
+      isRunning.current = false;
+      setRunningAction(null);
+    }
+  }
+
+  return { runningAction, notice, runAction };
+}
