@@ -8,7 +8,11 @@ import type { FakeServices } from './create-fake-services';
 import { buildStoreEntitlement } from './fake-billing';
 
 /** Sets the fakes and the app's cache together, so `status` applies at once and survives a refresh. */
-export function applyPremiumStatus(services: FakeServices, dispatch: AppDispatch, status: EntitlementStatus): void {
+export function applyPremiumStatus(
+  services: FakeServices,
+  dispatch: AppDispatch,
+  status: EntitlementStatus,
+): void {
   const isEarlyAccess = status === 'earlyAccess';
   const entitlement = buildStoreEntitlement(isEarlyAccess ? 'none' : status);
   dispatch(setEarlyAccess(isEarlyAccess));

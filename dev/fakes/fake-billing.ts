@@ -45,8 +45,10 @@ export function createFakeBilling(): FakeBilling {
   const trialOffer = createObservable<TrialOffer>('optional');
 
   async function sendResponse<Value>(value: Value): Promise<Value> {
-    if (connection.get() === 'unreachable') throw new BillingError('unreachable', 'connection is unreachable');
-    if (connection.get() === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+    if (connection.get() === 'unreachable')
+      throw new BillingError('unreachable', 'connection is unreachable');
+    if (connection.get() === 'slow')
+      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
     return value;
   }
 

@@ -8,5 +8,7 @@ export type SubscriptionParamList = {
 };
 
 export function renderSubscriptionScreens(Stack: RootStack, t: TFunction): ReactNode {
-  return <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: t('subscription.title') }} />;
+  return (
+    <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: t('subscription.title') }} />
+  );
 }

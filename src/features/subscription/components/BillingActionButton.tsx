@@ -12,7 +12,12 @@ interface BillingActionButtonProps {
 }
 
 /** Busy while its own action runs, and disabled while another does. */
-export function BillingActionButton({ actions, action, variant, label }: BillingActionButtonProps): ReactNode {
+export function BillingActionButton({
+  actions,
+  action,
+  variant,
+  label,
+}: BillingActionButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Button

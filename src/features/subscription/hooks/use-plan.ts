@@ -4,9 +4,7 @@ import { getBillingFailure, type BillingFailure, type Plan } from '@/services/bi
 import { useServices } from '@/services/services-context';
 
 export type PlanState =
-  | { status: 'loading' }
-  | { status: 'loaded'; plan: Plan }
-  | { status: 'failed'; failure: BillingFailure };
+  { status: 'loading' } | { status: 'loaded'; plan: Plan } | { status: 'failed'; failure: BillingFailure };
 
 /** Loads the plan on mount and on resume, since a driver leaves the app to fix a connection or an account. */
 export function usePlan(): { planState: PlanState; reloadPlan: () => void } {

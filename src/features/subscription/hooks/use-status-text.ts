@@ -9,7 +9,8 @@ export function useStatusText(): { title: string; endDate: string | null } {
   const nowMs = useNowMs();
   const status = useAppSelector(selectEntitlementStatus);
   const { expiresAtMs } = useAppSelector(selectStoreEntitlement);
-  const hasEndDate = (status === 'trial' || status === 'active') && expiresAtMs !== null && expiresAtMs > nowMs;
+  const hasEndDate =
+    (status === 'trial' || status === 'active') && expiresAtMs !== null && expiresAtMs > nowMs;
   return {
     title: t(`subscription.statuses.${status}`),
     endDate: hasEndDate ? t(`subscription.endDates.${status}`, { date: formatDate(expiresAtMs) }) : null,

@@ -18,7 +18,10 @@ export const subscription = {
   endDates: { trial: 'Trial ends {{date}}', active: 'Paid through {{date}}' },
   benefits: {
     overlay: { title: 'Offer overlay', detail: 'Accept or decline at a glance, right over the gig app' },
-    reports: { title: 'PDF mileage reports', detail: 'Dates, addresses and odometer readings for your taxes' },
+    reports: {
+      title: 'PDF mileage reports',
+      detail: 'Dates, addresses and odometer readings for your taxes',
+    },
     sharing: { title: 'Ready for your tax preparer', detail: 'Send the log for any vehicle and period' },
   },
   plan: {

@@ -18,7 +18,10 @@ export const subscription = {
   endDates: { trial: 'La prueba termina el {{date}}', active: 'Pagado hasta el {{date}}' },
   benefits: {
     overlay: { title: 'Tarjeta flotante', detail: 'Evalúa cada oferta de un vistazo, sobre la app' },
-    reports: { title: 'Informes de millas en PDF', detail: 'Fechas, direcciones y odómetro para tus impuestos' },
+    reports: {
+      title: 'Informes de millas en PDF',
+      detail: 'Fechas, direcciones y odómetro para tus impuestos',
+    },
     sharing: { title: 'Listo para tu contador', detail: 'Envía el registro de cualquier vehículo y período' },
   },
   plan: {
@@ -61,8 +64,10 @@ export const subscription = {
   restored: 'Se restauró tu suscripción',
   notices: {
     pending: 'La tienda espera el pago o la aprobación. Premium empieza en cuanto se confirme.',
-    suspended: 'Tu suscripción está en pausa o falló un pago. Resuélvelo en la tienda para recuperar Premium.',
-    nothingToRestore: 'Esta cuenta de la tienda no tiene una suscripción activa. Usa la cuenta con la que compraste.',
+    suspended:
+      'Tu suscripción está en pausa o falló un pago. Resuélvelo en la tienda para recuperar Premium.',
+    nothingToRestore:
+      'Esta cuenta de la tienda no tiene una suscripción activa. Usa la cuenta con la que compraste.',
     unreachable: 'No se pudo conectar con la tienda. Revisa tu conexión e inténtalo de nuevo.',
     paymentDeclined: 'Se rechazó tu pago. Agrega fondos o elige otro método de pago.',
     notAllowed: 'La tienda no acepta esta compra. Revisa tu cuenta, tu método de pago y las restricciones.',

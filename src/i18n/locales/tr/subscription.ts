@@ -53,7 +53,11 @@ export const subscription = {
     appStore:
       'Ücret Apple Hesabından alınır. Dönem bitmeden en az 24 saat önce iptal etmezsen otomatik yenilenir.',
   },
-  actions: { startTrial: 'Ücretsiz denemeyi başlat', subscribe: 'Abone ol', restore: 'Satın alımı geri yükle' },
+  actions: {
+    startTrial: 'Ücretsiz denemeyi başlat',
+    subscribe: 'Abone ol',
+    restore: 'Satın alımı geri yükle',
+  },
   skipTrial: 'Denemeden abone ol',
   links: { managementUrl: 'Aboneliği yönet', termsUrl: 'Koşullar', privacyUrl: 'Gizlilik' },
   linkFailed: 'Bağlantı açılamadı.',

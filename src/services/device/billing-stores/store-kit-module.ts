@@ -16,8 +16,7 @@ export interface StoreKitTransaction {
 }
 
 export type StoreKitPurchaseResult =
-  | { kind: 'success'; transaction: StoreKitTransaction }
-  | { kind: 'pending' | 'userCancelled' | 'unknown' };
+  { kind: 'success'; transaction: StoreKitTransaction } | { kind: 'pending' | 'userCancelled' | 'unknown' };
 
 /**
  * Implemented by StoreKitBillingModule.swift in modules/store-billing. A rejection's `code` is the case
