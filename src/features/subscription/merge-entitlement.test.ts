@@ -3,7 +3,10 @@ import { mergeEntitlement } from './merge-entitlement';
 
 const NOW_MS = 1000;
 
-function buildEntitlement(status: StoreEntitlement['status'], expiresAtMs: number | null = null): StoreEntitlement {
+function buildEntitlement(
+  status: StoreEntitlement['status'],
+  expiresAtMs: number | null = null,
+): StoreEntitlement {
   return { status, expiresAtMs, productId: 'premium' };
 }
 

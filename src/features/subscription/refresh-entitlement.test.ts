@@ -62,15 +62,18 @@ test('early access is off if the flag has never answered', async () => {
   expect(getStatus()).toBe('none');
 });
 
-test.each(['slow', 'unreachable'] as const)('a %s store does not hide a change of the flag', async (connection) => {
-  app.services.billing.connection.set(connection);
-  app.services.earlyAccessFlag.response.set('on');
+test.each(['slow', 'unreachable'] as const)(
+  'a %s store does not hide a change of the flag',
+  async (connection) => {
+    app.services.billing.connection.set(connection);
+    app.services.earlyAccessFlag.response.set('on');
 
-  void runRefresh();
-  await jest.advanceTimersByTimeAsync(0);
+    void runRefresh();
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(getStatus()).toBe('earlyAccess');
-});
+    expect(getStatus()).toBe('earlyAccess');
+  },
+);
 
 test('a flag timeout does not hide a change in the store', async () => {
   app.services.earlyAccessFlag.response.set('timeout');

@@ -1,6 +1,8 @@
 import { respondWith, startLoopbackServer } from '@tests/support/loopback-server';
 import { createDeviceEarlyAccessFlag } from './early-access-flag';
 
+afterEach(() => void Reflect.deleteProperty(process.env, 'EXPO_PUBLIC_EARLY_ACCESS_URL'));
+
 test.each([true, false])('reads earlyAccess %s', async (earlyAccess) => {
   const { url } = await startLoopbackServer(respondWith(200, { earlyAccess, note: 'ignored' }));
 
@@ -9,14 +11,9 @@ test.each([true, false])('reads earlyAccess %s', async (earlyAccess) => {
 
 test('requests the configured URL and adds nothing to it', async () => {
   const { url, requestUrls } = await startLoopbackServer(respondWith(200, { earlyAccess: true }));
-  const environment = jest.replaceProperty(process, 'env', {
-    ...process.env,
-    EXPO_PUBLIC_EARLY_ACCESS_URL: `${url}/flag.json`,
-  });
-  const flag = createDeviceEarlyAccessFlag();
-  environment.restore();
+  process.env.EXPO_PUBLIC_EARLY_ACCESS_URL = `${url}/flag.json`;
 
-  await flag.fetchIsEnabled();
+  await createDeviceEarlyAccessFlag().fetchIsEnabled();
 
   expect(requestUrls).toEqual(['/flag.json']);
 });
@@ -45,6 +42,6 @@ test('rejects after 10 seconds without a response', async () => {
 test('is off and makes no request without a URL', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
-  expect(await createDeviceEarlyAccessFlag('').fetchIsEnabled()).toBe(false);
+  expect(await createDeviceEarlyAccessFlag().fetchIsEnabled()).toBe(false);
   expect(fetchSpy).not.toHaveBeenCalled();
 });

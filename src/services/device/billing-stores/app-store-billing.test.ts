@@ -19,7 +19,11 @@ interface StoreKitState {
   purchaseResult?: StoreKitPurchaseResult;
 }
 
-function createBilling({ product, transactions = [], purchaseResult = { kind: 'unknown' } }: StoreKitState = {}) {
+function createBilling({
+  product,
+  transactions = [],
+  purchaseResult = { kind: 'unknown' },
+}: StoreKitState = {}) {
   const storeKit = {
     getProduct: jest.fn(async () => ({
       displayPrice: '$4.99',
@@ -138,10 +142,20 @@ describe('purchase', () => {
   test.each<[string, StoreKitPurchaseResult, string]>([
     ['a cancellation', { kind: 'userCancelled' }, 'cancelled'],
     ['an unknown result', { kind: 'unknown' }, 'unknown'],
-    ['an unverified transaction', { kind: 'success', transaction: { ...TRANSACTION, isVerified: false } }, 'unverified'],
-    ['an expired transaction', { kind: 'success', transaction: { ...TRANSACTION, expiresAtMs: PAST_PERIOD_END_MS } }, 'unknown'],
+    [
+      'an unverified transaction',
+      { kind: 'success', transaction: { ...TRANSACTION, isVerified: false } },
+      'unverified',
+    ],
+    [
+      'an expired transaction',
+      { kind: 'success', transaction: { ...TRANSACTION, expiresAtMs: PAST_PERIOD_END_MS } },
+      'unknown',
+    ],
   ])('rejects %s', async (_description, result, failure) => {
-    await expect(createBilling({ purchaseResult: result }).billing.subscribe()).rejects.toMatchObject({ failure });
+    await expect(createBilling({ purchaseResult: result }).billing.subscribe()).rejects.toMatchObject({
+      failure,
+    });
   });
 
   test.each([

@@ -8,7 +8,12 @@ const MONTHLY_PHASE = {
   billingPeriod: 'P1M',
   billingCycleCount: 0,
 };
-const FREE_PHASE = { formattedPrice: 'Free', priceAmountMicros: 0, billingPeriod: 'P1W', billingCycleCount: 1 };
+const FREE_PHASE = {
+  formattedPrice: 'Free',
+  priceAmountMicros: 0,
+  billingPeriod: 'P1W',
+  billingCycleCount: 1,
+};
 const BASE_OFFER: PlayOffer = {
   basePlanId: 'monthly',
   offerId: null,
@@ -123,15 +128,18 @@ describe('getEntitlement', () => {
     await expect(billing.getEntitlement()).rejects.toMatchObject({ failure: 'unreachable' });
   });
 
-  test.each(['startConnection', 'queryPurchases'] as const)('rejects if %s takes 15 seconds', async (name) => {
-    const { play, billing } = createBilling();
-    play[name].mockReturnValue(new Promise<never>(() => {}));
-    const rejection = billing.getEntitlement().catch((error: unknown) => error);
+  test.each(['startConnection', 'queryPurchases'] as const)(
+    'rejects if %s takes 15 seconds',
+    async (name) => {
+      const { play, billing } = createBilling();
+      play[name].mockReturnValue(new Promise<never>(() => {}));
+      const rejection = billing.getEntitlement().catch((error: unknown) => error);
 
-    await jest.advanceTimersByTimeAsync(15_000);
+      await jest.advanceTimersByTimeAsync(15_000);
 
-    expect(await rejection).toMatchObject({ failure: 'unreachable' });
-  });
+      expect(await rejection).toMatchObject({ failure: 'unreachable' });
+    },
+  );
 });
 
 describe('connection', () => {
