@@ -9,4 +9,15 @@ CREATE TABLE trackPoints (
   PRIMARY KEY (driveId, timestampMs)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX trackPointsByTime ON trackPoints (timestampMs);
+
+CREATE TABLE trackerState (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  json TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE trackingInterruptions (
+  startAtMs INTEGER PRIMARY KEY,
+  endAtMs INTEGER NOT NULL,
+  distanceMiles REAL NOT NULL
+) STRICT;
 `;

@@ -1,0 +1,130 @@
+import { createNextState } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { LocationFix } from '@/services/location';
+import { applySample } from './apply-sample';
+import {
+  createDetectorState,
+  type Assignment,
+  type Detection,
+  type DetectorSettings,
+  type DetectorState,
+} from './detector-state';
+import { filterFix, flushFilter } from './fix-filter';
+import {
+  confirmJourney,
+  endJourney,
+  hasStopDelayElapsed,
+  isManualDriveOpen,
+  openJourney,
+  splitJourney,
+  timeOutJourney,
+} from './journey';
+import { isAccurateFix, MAX_CLOCK_SKEW_MS } from './normalize-fixes';
+
+export type DetectorInput =
+  /** `fixes` come from `normalizeFixes`. */
+  | { type: 'fixes'; fixes: LocationFix[] }
+  /** Only applies the settings, as every other input also does first. */
+  | { type: 'settings' }
+  /** Closes a drive whose stop delay has elapsed by the device's clock. */
+  | { type: 'clock' }
+  | { type: 'start' }
+  | { type: 'stop' }
+  /** Closes the drive and forgets every position. */
+  | { type: 'reset' };
+
+function applyPendingFix(detection: Detection, settings: DetectorSettings): void {
+  applySample(detection, flushFilter(detection.state.filter), settings);
+}
+
+function stopDrive(detection: Detection, settings: DetectorSettings): void {
+  applyPendingFix(detection, settings);
+  endJourney(detection);
+}
+
+function resetDetector(detection: Detection, settings: DetectorSettings, nowMs: number): void {
+  stopDrive(detection, settings);
+  detection.state = createDetectorState(nowMs);
+}
+
+/** Pausing and resuming both reset the detector, so no distance covered in between can count. */
+function applyPause(
+  detection: Detection,
+  settings: DetectorSettings,
+  nowMs: number,
+  isStarting = false,
+): void {
+  const isEnabled =
+    settings.isAutoTrackingEnabled || isStarting || isManualDriveOpen(detection.state.journey);
+  const isPaused = !settings.assignment || !isEnabled;
+  if (isPaused === detection.state.isPaused) return;
+  resetDetector(detection, settings, nowMs);
+  detection.state.isPaused = isPaused;
+}
+
+function applyAssignment(detection: Detection, settings: DetectorSettings, assignment: Assignment): void {
+  if (!detection.state.journey || shallowEqual(detection.state.journey.assignment, assignment)) return;
+  applyPendingFix(detection, settings);
+  const { journey } = detection.state;
+  if (journey?.isTimedOut) endJourney(detection);
+  else if (journey) splitJourney(detection, journey, assignment);
+}
+
+function checkTimeout(detection: Detection, settings: DetectorSettings, timestampMs: number): void {
+  const isOverdue = ({ journey }: DetectorState): boolean =>
+    journey !== null && hasStopDelayElapsed(journey, timestampMs, settings.stopDelayMs);
+  if (!isOverdue(detection.state) || detection.state.journey?.isTimedOut) return;
+  applyPendingFix(detection, settings);
+  if (detection.state.journey && isOverdue(detection.state))
+    timeOutJourney(detection, detection.state.journey);
+}
+
+function startDrive(
+  detection: Detection,
+  settings: DetectorSettings,
+  assignment: Assignment,
+  nowMs: number,
+): void {
+  applyPendingFix(detection, settings);
+  const { journey } = detection.state;
+  if (journey && !journey.isTimedOut && !hasStopDelayElapsed(journey, nowMs, settings.stopDelayMs)) {
+    journey.isManual = true;
+    confirmJourney(detection, journey);
+    return;
+  }
+  endJourney(detection);
+  openJourney(detection, { assignment, isManual: true, lastActivityAtMs: nowMs });
+}
+
+function applyFixes(detection: Detection, settings: DetectorSettings, fixes: LocationFix[]): void {
+  for (const fix of fixes) {
+    if (isAccurateFix(fix)) applySample(detection, filterFix(detection.state.filter, fix), settings);
+    // Indoors every fix can be inaccurate, and it still tells the time.
+    else checkTimeout(detection, settings, fix.timestampMs);
+  }
+}
+
+/** The whole of drive detection, as a pure function. */
+export function detectDrives(
+  state: DetectorState,
+  input: DetectorInput,
+  settings: DetectorSettings,
+  nowMs: number,
+): Detection {
+  return createNextState<Detection>({ state, events: [], interruptions: [] }, (detection) => {
+    applyPause(detection, settings, nowMs, input.type === 'start');
+    const { assignment } = settings;
+    if (detection.state.isPaused || !assignment) return;
+
+    // After the device's clock is set back, every new fix would look out of order.
+    const isClockSetBack = detection.state.filter.minTimestampMs > nowMs + 2 * MAX_CLOCK_SKEW_MS;
+    if (input.type === 'reset' || isClockSetBack) resetDetector(detection, settings, nowMs);
+    applyAssignment(detection, settings, assignment);
+
+    if (input.type === 'fixes') applyFixes(detection, settings, input.fixes);
+    else if (input.type === 'clock') checkTimeout(detection, settings, nowMs);
+    else if (input.type === 'start') startDrive(detection, settings, assignment, nowMs);
+    else if (input.type === 'stop') stopDrive(detection, settings);
+    applyPause(detection, settings, nowMs);
+  });
+}

@@ -1,0 +1,40 @@
+import type { LocationFix } from '@/services/location';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/units/time';
+
+const MS_PER_WEEK = 7 * 24 * MS_PER_HOUR;
+
+/** The GPS week number has 10 bits, and some receivers report dates from before its last overflow. */
+const WEEK_ROLLOVER_MS = 1024 * MS_PER_WEEK;
+const MAX_FIX_AGE_MS = MS_PER_WEEK;
+const MAX_ACCURACY_M = 50;
+
+/** How far a fix's timestamp can be ahead of the device's clock. */
+export const MAX_CLOCK_SKEW_MS = 10 * MS_PER_MINUTE;
+
+function getPositiveValue(value: number | null): number | null {
+  return value !== null && value > 0 ? value : null;
+}
+
+function hasValidPosition({ lat, lon }: LocationFix): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+}
+
+/** Returns the valid fixes in time order, with null for each unknown accuracy and speed. */
+export function normalizeFixes(fixes: readonly LocationFix[], nowMs: number): LocationFix[] {
+  const isCurrent = (timestampMs: number): boolean =>
+    timestampMs >= nowMs - MAX_FIX_AGE_MS && timestampMs <= nowMs + MAX_CLOCK_SKEW_MS;
+  return fixes
+    .map(({ timestampMs, lat, lon, accuracyM, speedMps }) => ({
+      timestampMs: isCurrent(timestampMs) ? timestampMs : timestampMs + WEEK_ROLLOVER_MS,
+      lat,
+      lon,
+      accuracyM: getPositiveValue(accuracyM),
+      speedMps: getPositiveValue(speedMps),
+    }))
+    .filter((fix) => isCurrent(fix.timestampMs) && hasValidPosition(fix))
+    .sort((first, second) => first.timestampMs - second.timestampMs);
+}
+
+export function isAccurateFix({ accuracyM }: LocationFix): boolean {
+  return accuracyM === null || accuracyM <= MAX_ACCURACY_M;
+}

@@ -1,0 +1,124 @@
+import type { Drive } from '@/features/drives/drive';
+import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
+import { getDefaultVehicle, listVehicles } from '@/features/vehicles/vehicle-repository';
+import type { LocationFix } from '@/services/location';
+import type { Services } from '@/services/services';
+import { getLocalDate } from '@/units/time';
+import type { DriveEvent } from './detection/detector-state';
+import { insertTrackPoint, type CurrentDrive } from './tracking-repository';
+
+export const MIN_DRIVE_MILES = 0.1;
+
+type EventOf<Type> = Extract<DriveEvent, { type: Type }>;
+
+/** Applies one batch's events to the drives and their points. Use it inside a transaction. */
+export class DriveWriter {
+  /** A whole drive was deleted for being under the minimum distance. */
+  hasDroppedDrive = false;
+  /** The current drive with this batch's changes, so that a batch saves it once. */
+  private unsavedDrive: Drive | null = null;
+  private isNextDriveSplitPart = false;
+
+  constructor(
+    private readonly services: Pick<Services, 'database' | 'createId'>,
+    public currentDrive: CurrentDrive | null,
+  ) {}
+
+  writeEvents(events: readonly DriveEvent[]): void {
+    for (const event of events) {
+      if (event.type === 'open') this.openDrive(event);
+      else if (event.type === 'extend') this.extendDrive(event);
+      else this.closeDrive(event);
+    }
+    if (this.unsavedDrive) saveDrive(this.services.database, this.unsavedDrive);
+    this.unsavedDrive = null;
+  }
+
+  private loadDrive(): Drive | null {
+    return this.unsavedDrive ?? (this.currentDrive && getDrive(this.services.database, this.currentDrive.id));
+  }
+
+  private openDrive({ assignment, origin, startAtMs, point }: Omit<EventOf<'open'>, 'type'>): Drive {
+    const { database, createId } = this.services;
+    // A vehicle with no records can be deleted while its first drive is still unconfirmed.
+    const vehicle =
+      listVehicles(database).find(({ id }) => id === assignment.vehicleId) ?? getDefaultVehicle(database);
+    const drive: Drive = {
+      id: createId(),
+      vehicleId: vehicle.id,
+      category: assignment.category,
+      localDate: getLocalDate(startAtMs),
+      startAtMs,
+      endAtMs: null,
+      status: 'recording',
+      origin,
+      distanceMiles: 0,
+      startLat: point?.lat ?? null,
+      startLon: point?.lon ?? null,
+      endLat: null,
+      endLon: null,
+      startAddress: null,
+      endAddress: null,
+      odoStart: null,
+      odoEnd: null,
+      isOdoStartTyped: false,
+      isOdoEndTyped: false,
+      note: null,
+      earningId: null,
+    };
+    saveDrive(database, drive);
+    if (point) insertTrackPoint(database, drive.id, point);
+    this.currentDrive = { id: drive.id, assignment, origin, isSplitPart: this.isNextDriveSplitPart };
+    this.isNextDriveSplitPart = false;
+    return drive;
+  }
+
+  /** Reopens a drive that timed out. If the driver has since edited or deleted it, a new one continues. */
+  private getRecordingDrive({ from, to }: EventOf<'extend'>): Drive {
+    const drive = this.loadDrive();
+    if (drive?.status === 'recording') return drive;
+    if (drive?.status === 'finished') {
+      return { ...drive, status: 'recording', endAtMs: null, endLat: null, endLon: null, endAddress: null };
+    }
+    if (!this.currentDrive) throw new Error(`The point at ${to.timestampMs} precedes its drive's open event`);
+    return this.openDrive({ ...this.currentDrive, startAtMs: (from ?? to).timestampMs, point: from });
+  }
+
+  private extendDrive(event: EventOf<'extend'>): void {
+    const drive = this.getRecordingDrive(event);
+    const start = drive.startLat === null && getStartFields(drive, event.to);
+    insertTrackPoint(this.services.database, drive.id, event.to);
+    this.unsavedDrive = { ...drive, ...start, distanceMiles: drive.distanceMiles + event.distanceMiles };
+  }
+
+  private closeDrive({ point, isSplit }: EventOf<'close'>): void {
+    const { database } = this.services;
+    const drive = this.loadDrive();
+    this.unsavedDrive = null;
+    if (drive?.status !== 'recording') return;
+
+    const hasEarlierPart = this.currentDrive?.isSplitPart ?? false;
+    const isKept =
+      isSplit || hasEarlierPart ? drive.distanceMiles > 0 : drive.distanceMiles >= MIN_DRIVE_MILES;
+    if (isKept) saveDrive(database, finishDrive(drive, point));
+    else deleteDrive(database, drive.id);
+    this.isNextDriveSplitPart = isSplit && (isKept || hasEarlierPart);
+    this.hasDroppedDrive ||= !isKept && !isSplit && !hasEarlierPart;
+  }
+}
+
+/** A manual drive's first point can be slightly older than the tap that started it. */
+function getStartFields(drive: Drive, point: LocationFix): Partial<Drive> {
+  const startAtMs = Math.min(drive.startAtMs, point.timestampMs);
+  return { startAtMs, localDate: getLocalDate(startAtMs), startLat: point.lat, startLon: point.lon };
+}
+
+export function finishDrive(drive: Drive, endPoint: LocationFix | null): Drive {
+  return {
+    ...drive,
+    status: 'finished',
+    endAtMs: Math.max(drive.startAtMs, endPoint?.timestampMs ?? 0),
+    endLat: endPoint?.lat ?? null,
+    endLon: endPoint?.lon ?? null,
+  };
+}

@@ -1,0 +1,34 @@
+import type { Services } from '@/services/services';
+
+/** Tracking state that ends with the process. It is outside the store and the database, which a restore replaces. */
+export interface TrackingSession {
+  /** Nothing is recorded between `stopAllTracking` and `resumeTracking`. */
+  isSuspended: boolean;
+  /** When this process last started location updates, or null if it has not. */
+  updatesStartedAtMs: number | null;
+  /** The system rejected the last attempt to start updates. */
+  hasStartFailed: boolean;
+  /** Settles when the device calls that are queued so far have ended. */
+  deviceQueue: Promise<unknown>;
+}
+
+const sessions = new WeakMap<Services, TrackingSession>();
+
+export function getTrackingSession(services: Services): TrackingSession {
+  const session = sessions.get(services) ?? {
+    isSuspended: false,
+    updatesStartedAtMs: null,
+    hasStartFailed: false,
+    deviceQueue: Promise.resolve(),
+  };
+  sessions.set(services, session);
+  return session;
+}
+
+/** Runs `operation` after every earlier one, so that a slow start cannot undo a later stop. */
+export function enqueueDeviceOperation(services: Services, operation: () => Promise<void>): Promise<void> {
+  const session = getTrackingSession(services);
+  const result = session.deviceQueue.then(operation);
+  session.deviceQueue = result.catch(() => {});
+  return result;
+}

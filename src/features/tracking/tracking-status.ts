@@ -1,0 +1,36 @@
+import { canRecordDrives, type LocationStatus } from '@/services/location';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/units/time';
+import type { TrackerState } from './tracking-repository';
+import type { TrackingSession } from './tracking-session';
+import type { TrackingSettings } from './tracking-slice';
+
+const FIRST_FIX_TIMEOUT_MS = 30 * MS_PER_SECOND;
+const ACCURATE_FIX_TIMEOUT_MS = MS_PER_MINUTE;
+const DELIVERY_TIMEOUT_MS = 3 * MS_PER_MINUTE;
+
+export type SignalState = 'receiving' | 'noSignal' | 'stopped';
+
+export type TrackingStatus =
+  'recording' | 'waiting' | 'off' | 'manualOnly' | 'noLocation' | Exclude<SignalState, 'receiving'>;
+
+/** Judged by the last fix, because a registered task does not prove that fixes arrive. */
+export function getSignalState(tracker: TrackerState, session: TrackingSession, nowMs: number): SignalState {
+  if (session.isSuspended || session.hasStartFailed) return 'stopped';
+  const startedAtMs = session.updatesStartedAtMs ?? nowMs;
+  if (nowMs - tracker.lastAccurateFixAtMs < ACCURATE_FIX_TIMEOUT_MS) return 'receiving';
+  if (nowMs - startedAtMs < FIRST_FIX_TIMEOUT_MS) return 'receiving';
+  return nowMs - Math.max(tracker.lastFixAtMs, startedAtMs) < DELIVERY_TIMEOUT_MS ? 'noSignal' : 'stopped';
+}
+
+export function getTrackingStatus(
+  settings: TrackingSettings,
+  location: LocationStatus,
+  signal: SignalState,
+  isRecording: boolean,
+): TrackingStatus {
+  if (settings.mode === 'off') return 'off';
+  if (!canRecordDrives(location)) return 'noLocation';
+  if (!settings.isAutoTrackingEnabled && !isRecording) return 'manualOnly';
+  if (signal !== 'receiving') return signal;
+  return isRecording ? 'recording' : 'waiting';
+}
