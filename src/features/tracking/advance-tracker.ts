@@ -28,8 +28,6 @@ export interface TrackerResult {
   hasNewInterruption: boolean;
 }
 
-const selectCachedSnapshot = trackingApi.endpoints.getTrackingSnapshot.select();
-
 function getDetectorSettings(database: Database, settings: TrackingSettings): DetectorSettings {
   const category = settings.mode === 'personal' ? 'personal' : settings.workCategory;
   return {
@@ -82,12 +80,12 @@ export function advanceTracker(input: DetectorInput): AppThunk<TrackerResult | n
       result = writeInput(services, input, selectTrackingSettings(getState()));
     });
 
-    const cachedSignal = selectCachedSnapshot(getState()).data?.signal;
-    const hasSignalChanged =
-      cachedSignal && cachedSignal !== getSignalState(result.tracker, session, Date.now());
-    if (result.hasChangedDrive) dispatch(trackingApi.util.invalidateTags(['Drive']));
-    else if (hasSignalChanged || result.hasNewInterruption)
+    const signal = getSignalState(result.tracker, session, Date.now());
+    if (result.hasChangedDrive) {
+      dispatch(trackingApi.util.invalidateTags(['Drive']));
+    } else if (result.hasNewInterruption || signal !== (session.displayedSignal ?? signal)) {
       dispatch(trackingApi.util.invalidateTags(['Tracking']));
+    }
 
     // Lookups have their own retry queue, and must never delay or fail recording.
     if (input.type === 'fixes' || result.hasChangedDrive) dispatch(resolvePendingAddresses()).catch(() => {});

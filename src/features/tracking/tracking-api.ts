@@ -6,8 +6,8 @@ import type { Services } from '@/services/services';
 import { recordsApi, runQuery } from '@/store/records-api';
 import type { Interruption } from './detection/detector-state';
 import { deleteInterruption, getOpenInterruption, getTrackerState } from './tracking-repository';
-import { getTrackingSession } from './tracking-session';
-import { getSignalState, type SignalState } from './tracking-status';
+import { getTrackingSession, type SignalState } from './tracking-session';
+import { getSignalState } from './tracking-status';
 
 export interface TrackingSnapshot {
   activeDrive: Drive | null;
@@ -24,9 +24,11 @@ function getTrackingSnapshot(services: Services): TrackingSnapshot {
   const { database } = services;
   const tracker = getTrackerState(database);
   const drive = tracker.currentDrive && getDrive(database, tracker.currentDrive.id);
+  const session = getTrackingSession(services);
+  session.displayedSignal = getSignalState(tracker, session, Date.now());
   return {
     activeDrive: drive?.status === 'recording' ? drive : null,
-    signal: getSignalState(tracker, getTrackingSession(services), Date.now()),
+    signal: session.displayedSignal,
     interruption: getOpenInterruption(database),
   };
 }

@@ -1,6 +1,8 @@
 import type { Services } from '@/services/services';
 
-/** Tracking state that ends with the process. It is outside the store and the database, which a restore replaces. */
+export type SignalState = 'receiving' | 'noSignal' | 'stopped';
+
+/** State that ends with the process. It is outside the store and the database, which a restore replaces. */
 export interface TrackingSession {
   /** Nothing is recorded between `stopAllTracking` and `resumeTracking`. */
   isSuspended: boolean;
@@ -8,6 +10,8 @@ export interface TrackingSession {
   updatesStartedAtMs: number | null;
   /** The system rejected the last attempt to start updates. */
   hasStartFailed: boolean;
+  /** The signal state that screens last read, or null if none has. */
+  displayedSignal: SignalState | null;
   /** Settles when the device calls that are queued so far have ended. */
   deviceQueue: Promise<unknown>;
 }
@@ -19,6 +23,7 @@ export function getTrackingSession(services: Services): TrackingSession {
     isSuspended: false,
     updatesStartedAtMs: null,
     hasStartFailed: false,
+    displayedSignal: null,
     deviceQueue: Promise.resolve(),
   };
   sessions.set(services, session);

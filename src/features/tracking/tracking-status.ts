@@ -1,14 +1,12 @@
 import { canRecordDrives, type LocationStatus } from '@/services/location';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/units/time';
 import type { TrackerState } from './tracking-repository';
-import type { TrackingSession } from './tracking-session';
+import type { SignalState, TrackingSession } from './tracking-session';
 import type { TrackingSettings } from './tracking-slice';
 
 const FIRST_FIX_TIMEOUT_MS = 30 * MS_PER_SECOND;
 const ACCURATE_FIX_TIMEOUT_MS = MS_PER_MINUTE;
 const DELIVERY_TIMEOUT_MS = 3 * MS_PER_MINUTE;
-
-export type SignalState = 'receiving' | 'noSignal' | 'stopped';
 
 export type TrackingStatus =
   'recording' | 'waiting' | 'off' | 'manualOnly' | 'noLocation' | Exclude<SignalState, 'receiving'>;

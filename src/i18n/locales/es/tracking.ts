@@ -4,8 +4,8 @@ export const tracking = {
   start: 'Iniciar',
   stop: 'Detener',
   deduction: '{{amount}} de deducción',
-  driveSaved: 'Trayecto guardado',
-  driveDropped: 'El trayecto fue de menos de {{distance}} y no se guardó.',
+  driveSaved: 'Recorrido guardado',
+  driveDropped: 'El recorrido fue de menos de {{distance}} y no se guardó.',
   commandFailed: 'No se pudo actualizar el registro. Revisa tu almacenamiento e inténtalo de nuevo.',
   statusTitles: {
     loading: 'Registro',
@@ -33,15 +33,15 @@ export const tracking = {
       action: 'Reiniciar el registro',
     },
     servicesOff: {
-      message: 'La ubicación del teléfono está apagada y no se registran trayectos.',
+      message: 'La ubicación del teléfono está apagada y no se registran recorridos.',
       action: 'Activar la ubicación',
     },
     locationDenied: {
-      message: 'Worthmile necesita tu ubicación para registrar trayectos, incluso con la app cerrada.',
+      message: 'Worthmile necesita tu ubicación para registrar recorridos, incluso con la app cerrada.',
       action: 'Permitir la ubicación',
     },
     approximate: {
-      message: 'La ubicación aproximada no sirve para medir tus trayectos.',
+      message: 'La ubicación aproximada no sirve para medir tus recorridos.',
       action: 'Activar la ubicación precisa',
     },
     whileUsing: {
@@ -54,29 +54,29 @@ export const tracking = {
     },
     interruption: {
       message: 'El registro se interrumpió ({{day}}, {{time}}). Faltan al menos {{distance}}.',
-      action: 'Agregar el trayecto',
+      action: 'Agregar el recorrido',
     },
   },
-  service: { title: 'Registro activo', body: 'Worthmile registra tus trayectos en este teléfono.' },
+  service: { title: 'Registro activo', body: 'Worthmile registra tus recorridos en este teléfono.' },
   notification: {
     channel: 'Millas de trabajo',
     title: 'Modo Trabajo · {{category}}',
     body: 'Elige cómo cuentan tus próximas millas.',
   },
   settings: {
-    title: 'Registro de trayectos',
+    title: 'Registro de recorridos',
     autoTracking: 'Registro automático',
-    autoOn: 'Los trayectos empiezan y terminan solos',
+    autoOn: 'Los recorridos empiezan y terminan solos',
     autoOff: 'Solo se registran los que tú inicias',
     speedUnits: { mi: 'mph', km: 'km/h' },
     startSpeed: 'Velocidad de inicio ({{unit}})',
     startSpeedHint:
-      'Un trayecto empieza tras un minuto a más de {{speed}} {{unit}} y cuenta desde donde te estacionaste.',
+      'Un recorrido empieza tras un minuto a más de {{speed}} {{unit}} y cuenta desde donde te estacionaste.',
     stopDelay: 'Espera para terminar (minutos)',
     stopDelayHint:
-      'Un trayecto termina tras {{minutes}} minutos sin moverte. Las paradas más cortas no lo cortan.',
-    manualNote: 'Un trayecto que inicias tú sigue hasta que tocas Detener o pasas 2 horas sin moverte.',
+      'Un recorrido termina tras {{minutes}} minutos sin moverte. Las paradas más cortas no lo cortan.',
+    manualNote: 'Un recorrido que inicias tú sigue hasta que tocas Detener o pasas 2 horas sin moverte.',
     privacyNote:
-      'Las rutas se quedan en tu teléfono y se borran a los 30 días. Tus trayectos y totales se conservan.',
+      'Las rutas se quedan en tu teléfono y se borran a los 30 días. Tus recorridos y totales se conservan.',
   },
 };
