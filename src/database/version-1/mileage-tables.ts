@@ -51,5 +51,6 @@ CREATE INDEX drivesByModeAndDate ON drives (category = 'personal', localDate, st
 CREATE INDEX drivesByVehicleAndDate ON drives (vehicleId, localDate, startAtMs, id);
 CREATE INDEX drivesByVehicleModeAndDate ON drives (vehicleId, category = 'personal', localDate, startAtMs, id);
 CREATE INDEX drivesWithTypedOdometer ON drives (vehicleId, startAtMs, id) WHERE isOdoStartTyped OR isOdoEndTyped;
+CREATE INDEX recordingDrivesByVehicle ON drives (vehicleId) WHERE status = 'recording';
 CREATE INDEX drivesByEarning ON drives (earningId) WHERE earningId IS NOT NULL;
 `;

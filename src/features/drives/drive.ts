@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getLocalDate } from '@/units/time';
 
 export const WORK_CATEGORIES = ['pickup', 'trip', 'otherBusiness'] as const;
 export type WorkCategory = (typeof WORK_CATEGORIES)[number];
@@ -47,4 +48,36 @@ export interface TrackPoint {
 /** The mode is derived rather than stored, so it cannot contradict the category. */
 export function getDriveMode(category: DriveCategory): DriveMode {
   return category === 'personal' ? 'personal' : 'work';
+}
+
+/** The starting point of a manual drive. */
+export function createBlankDrive(id: string, vehicleId: string, nowMs: number): Drive {
+  return {
+    id,
+    vehicleId,
+    category: 'otherBusiness',
+    localDate: getLocalDate(nowMs),
+    startAtMs: nowMs,
+    endAtMs: nowMs,
+    status: 'finished',
+    origin: 'manual',
+    distanceMiles: 0,
+    startLat: null,
+    startLon: null,
+    endLat: null,
+    endLon: null,
+    startAddress: null,
+    endAddress: null,
+    odoStart: null,
+    odoEnd: null,
+    isOdoStartTyped: false,
+    isOdoEndTyped: false,
+    note: null,
+    earningId: null,
+  };
+}
+
+/** Zero while the drive is recording. */
+export function getDriveDurationMs({ startAtMs, endAtMs }: Drive): number {
+  return (endAtMs ?? startAtMs) - startAtMs;
 }

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/units/time';
 import type { Drive, DriveCategory } from './drive';
 import { formatCoordinates } from './format-coordinates';
 
@@ -39,4 +40,16 @@ export function formatDrivePurpose(category: DriveCategory, t: TFunction): strin
   return category === 'personal'
     ? t('modes.personal')
     : `${t('modes.work')} · ${t(`driveCategories.${category}`)}`;
+}
+
+/** An address at known coordinates came from a lookup, unless the driver replaced it. */
+export function hasLookedUpAddress(drive: Drive): boolean {
+  return getDriveStops(drive).some((stop) => stop.coordinates && stop.address);
+}
+
+export function formatDuration(durationMs: number, t: TFunction): string {
+  const totalMinutes = Math.round(durationMs / MS_PER_MINUTE);
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return hours === 0 ? t('units.minutes', { minutes }) : t('drives.hoursAndMinutes', { hours, minutes });
 }

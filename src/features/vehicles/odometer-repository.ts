@@ -1,6 +1,8 @@
 import { upsertRow, type Database } from '@/database/database';
-import { recalculateOdometer, type LogPosition } from './odometer-chain';
-import type { OdometerReading } from './vehicle';
+import { getLocalDate } from '@/units/time';
+import { findLowerReading, type LowerReading } from './lower-reading';
+import { getOdometerBefore, recalculateOdometer, type LogPosition } from './odometer-chain';
+import { createBlankReading, type OdometerReading } from './vehicle';
 
 export function getReadingPosition(
   reading: Pick<OdometerReading, 'vehicleId' | 'recordedAtMs'>,
@@ -25,4 +27,46 @@ export function deleteOdometerReading(database: Database, id: string): void {
   if (!stored) return;
   database.runSync('DELETE FROM odometerReadings WHERE id = ?', [id]);
   recalculateOdometer(database, [getReadingPosition(stored)]);
+}
+
+export function getCurrentOdometer(database: Database, vehicleId: string): number | null {
+  return getOdometerBefore(
+    database,
+    getReadingPosition({ vehicleId, recordedAtMs: Number.MAX_SAFE_INTEGER }),
+  );
+}
+
+export type ReadingChanges = Partial<Pick<OdometerReading, 'miles' | 'recordedAtMs' | 'note'>>;
+
+/** Saves `reading` with `changes`, and reports if they put it below the one before. Call it inside a transaction. */
+export function saveReadingChanges(
+  database: Database,
+  reading: OdometerReading,
+  changes: ReadingChanges,
+): LowerReading | null {
+  const localDate =
+    changes.recordedAtMs === undefined ? reading.localDate : getLocalDate(changes.recordedAtMs);
+  const changed = { ...reading, ...changes, localDate };
+  saveOdometerReading(database, changed);
+  if (changes.miles === undefined && changes.recordedAtMs === undefined) return null;
+  return findLowerReading(database, getReadingPosition(changed), changed.id, changed.miles);
+}
+
+/**
+ * Stores, corrects or removes the reading that a vehicle was set up with. A correction keeps the original
+ * time, so drives recorded since then keep their odometer values. Call it inside a transaction.
+ */
+export function setInitialReading(
+  database: Database,
+  vehicleId: string,
+  miles: number | null,
+  nowMs: number,
+): void {
+  const id = `${vehicleId}-initial`;
+  if (miles === null) {
+    deleteOdometerReading(database, id);
+    return;
+  }
+  const reading = getOdometerReading(database, id) ?? createBlankReading(id, vehicleId, nowMs);
+  saveOdometerReading(database, { ...reading, miles });
 }

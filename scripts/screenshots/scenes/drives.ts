@@ -1,0 +1,73 @@
+import type { TFunction } from 'i18next';
+import type { Preview } from '@tests/browser/preview';
+import { defineScene } from '../define-scene';
+
+async function openSampleDrives(preview: Preview, t: TFunction): Promise<void> {
+  await preview.press(t('tabs.drives'), 'tab');
+  await preview.clickControl('Load sample history');
+}
+
+defineScene('drive list, detail and split', async ({ preview, t, capture }) => {
+  await openSampleDrives(preview, t);
+  await capture('drives-list');
+  await preview.press(`${t('modes.work')} · ${t('driveCategories.trip')}`);
+  await capture('drives-detail');
+  await preview.press(t('common.edit'));
+  await capture('drives-edit');
+  await preview.getField(t('common.note')).scrollIntoViewIfNeeded();
+  await capture('drives-edit-odometer');
+  await preview.goBack();
+  await preview.press(t('drives.split.open'));
+  await capture('drives-split');
+  await preview.press(t('drives.split.save'));
+  await capture('drives-split-done');
+});
+
+defineScene('manual drive', async ({ preview, t, capture }) => {
+  await preview.press(t('tabs.drives'), 'tab');
+  await capture('drives-empty');
+  await preview.press(t('drives.add'));
+  await preview.getField(t('drives.form.distance')).fill('1200');
+  await preview.press(t('modes.personal'), 'radio');
+  await capture('drives-add-error');
+  await preview.getField(t('drives.form.distance')).fill('12.4');
+  await preview.phone.getByLabel(`${t('drives.form.started')}: ${t('dates.time')}`).fill('00:00');
+  await preview.getField(t('common.note')).fill('Costco');
+  await preview.press(t('common.save'));
+  await preview.press(t('modes.work'), 'radio');
+  await preview.press(t('drives.filter.vehicleChip'));
+  await capture('drives-filtered-empty');
+  await preview.press(t('drives.empty.showAll'));
+  await preview.press(t('drives.noAddress'));
+  await capture('drives-detail-manual');
+  await preview.press(t('drives.split.open'));
+  await capture('drives-split-no-route');
+});
+
+defineScene('vehicles and odometer', async ({ preview, t, capture }) => {
+  await openSampleDrives(preview, t);
+  await preview.press(new RegExp(`^${t('drives.filter.vehicleChip')}$`));
+  await preview.press(t('drives.filter.manageVehicles'));
+  await preview.press(t('vehicles.add'));
+  await preview.getField(t('vehicles.form.name')).fill('Sienna');
+  await preview.getField(t('vehicles.form.make')).fill('Toyota');
+  await preview.getField(t('vehicles.form.model')).fill('Sienna');
+  await preview.getField(t('vehicles.form.year')).fill('2021');
+  await preview.getField(t('vehicles.form.plate')).fill('WRT 4821');
+  await capture('vehicles-add');
+  await preview.press(t('common.save'));
+  await capture('vehicles-list');
+  await preview.press('Sienna');
+  await capture('vehicles-detail-empty');
+  await preview.goBack();
+  await preview.press(t('vehicles.default'));
+  await preview.press(t('vehicles.reading.add'));
+  await preview.getField(t('vehicles.odometer')).fill('33000');
+  await capture('vehicles-reading');
+  await preview.press(t('common.save'));
+  await capture('vehicles-reading-lower');
+  await preview.press(t('vehicles.lower.confirm'));
+  await capture('vehicles-detail');
+  await preview.press(t('common.edit'));
+  await capture('vehicles-edit');
+});

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import type { Control } from 'react-hook-form';
+import { useOdometerSave } from '@/features/vehicles/hooks/use-odometer-save';
+import { useDiscardGuard } from '@/forms/use-discard-guard';
+import { useSchemaForm } from '@/forms/use-schema-form';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { Drive } from '../drive';
+import { useSaveDriveChangesMutation } from '../drive-api';
+import {
+  createDriveFormSchema,
+  formatDriveInput,
+  getEndForNewStart,
+  type DriveInput,
+} from '../drive-form-schemas';
+import type { DriveChanges } from '../edit-drive';
+
+export type DriveFormControl = Control<DriveInput, unknown, DriveChanges>;
+
+/** `drive` is the drive as it was when the form opened. */
+export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDrive: () => void } {
+  const formatter = useFormatter();
+  const save = useOdometerSave();
+  const [saveChanges] = useSaveDriveChangesMutation();
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useSchemaForm(
+    createDriveFormSchema(formatter, drive),
+    formatDriveInput(drive, formatter),
+  );
+  const closeForm = useDiscardGuard(formState.isDirty);
+
+  useEffect(() => {
+    let previousStartAtMs = getValues('startAtMs');
+    return subscribe({
+      name: 'startAtMs',
+      formState: { values: true },
+      callback: ({ values: { startAtMs, endAtMs } }) => {
+        if (startAtMs === previousStartAtMs) return;
+        const newEndAtMs = getEndForNewStart(
+          { startAtMs: previousStartAtMs, endAtMs },
+          startAtMs,
+          Date.now(),
+        );
+        previousStartAtMs = startAtMs;
+        setValue('endAtMs', newEndAtMs, { shouldDirty: true, shouldValidate: true });
+      },
+    });
+  }, [getValues, setValue, subscribe]);
+
+  const saveDrive = handleSubmit(async (changes) => {
+    if (await save((isLowerConfirmed) => saveChanges({ drive, changes, isLowerConfirmed }).unwrap()))
+      closeForm();
+  });
+
+  return { control, saveDrive };
+}

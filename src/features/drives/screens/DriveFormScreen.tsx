@@ -1,0 +1,105 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { PickerField } from '@/components/ui/PickerField';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { QueryStatus } from '@/components/ui/StatusMessage';
+import { NumberField, TextField } from '@/components/ui/TextField';
+import { createVehicleOptions, type Vehicle } from '@/features/vehicles/vehicle';
+import { useListVehiclesQuery } from '@/features/vehicles/vehicle-api';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useLeaveWhenDeleted } from '@/hooks/use-leave-when-deleted';
+import { useServices } from '@/services/services-context';
+import { CategoryField } from '../components/CategoryField';
+import { OdometerFields } from '../components/OdometerFields';
+import { createBlankDrive, type Drive } from '../drive';
+import { useGetDriveQuery } from '../drive-api';
+import { getDriveStops } from '../format-drive';
+import { useDriveForm } from '../hooks/use-drive-form';
+
+interface DriveFormProps {
+  storedDrive: Drive | undefined;
+  /** The default vehicle is first. */
+  vehicles: Vehicle[];
+}
+
+function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
+  const { t, distanceUnit } = useFormatter();
+  const { createId } = useServices();
+  const [drive] = useState(() => storedDrive ?? createBlankDrive(createId(), vehicles[0]!.id, Date.now()));
+  const { control, saveDrive } = useDriveForm(drive);
+  // An address can arrive while the form is open. Its field stays empty and shows it as the placeholder.
+  const [startPlaceholder, endPlaceholder] = getDriveStops(storedDrive ?? drive).map(
+    (stop) => (stop.coordinates && (stop.address ?? stop.coordinates)) ?? undefined,
+  );
+  const vehicleOptions = createVehicleOptions(
+    vehicles.filter(({ id, isArchived }) => !isArchived || id === drive.vehicleId),
+  );
+
+  return (
+    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveDrive} />}>
+      <Card>
+        <NumberField
+          control={control}
+          name="distanceMiles"
+          size="title"
+          label={t('drives.form.distance')}
+          suffix={t(`units.${distanceUnit}.symbol`)}
+          autoFocus={!storedDrive}
+        />
+        <Controller
+          control={control}
+          name="category"
+          render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
+        />
+      </Card>
+      <Card>
+        <DateTimeField control={control} name="startAtMs" label={t('drives.form.started')} />
+        <TextField
+          control={control}
+          name="startAddress"
+          label={t('drives.form.startAddress')}
+          placeholder={startPlaceholder}
+          autoCapitalize="words"
+        />
+        <DateTimeField control={control} name="endAtMs" label={t('drives.form.ended')} />
+        <TextField
+          control={control}
+          name="endAddress"
+          label={t('drives.form.endAddress')}
+          placeholder={endPlaceholder}
+          autoCapitalize="words"
+        />
+      </Card>
+      <Card>
+        <Controller
+          control={control}
+          name="vehicleId"
+          render={({ field }) => (
+            <PickerField
+              label={t('drives.vehicle')}
+              options={vehicleOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <OdometerFields control={control} drive={drive} />
+        <TextField control={control} name="note" label={t('common.note')} multiline />
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+export function DriveFormScreen({ route }: StaticScreenProps<{ driveId: string } | undefined>): ReactNode {
+  const driveQuery = useGetDriveQuery(route.params?.driveId ?? skipToken);
+  const vehiclesQuery = useListVehiclesQuery();
+  useLeaveWhenDeleted(driveQuery.data);
+  if (route.params && !driveQuery.data) return <QueryStatus query={driveQuery} />;
+  if (!vehiclesQuery.data) return <QueryStatus query={vehiclesQuery} />;
+  return <DriveForm storedDrive={driveQuery.data ?? undefined} vehicles={vehiclesQuery.data} />;
+}
