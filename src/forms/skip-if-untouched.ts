@@ -8,10 +8,7 @@ export function skipIfUntouched<Input, Output>(
   schema: z.ZodType<Output, Input>,
   initialValue: Input,
 ): z.ZodType<Output | undefined, Input> {
-  return z
-    .custom<Input>()
-    .transform((value): Input | undefined => (value === initialValue ? undefined : value))
-    .pipe(schema.optional());
+  return z.preprocess((value: Input) => (value === initialValue ? undefined : value), schema.optional());
 }
 
 /** Removes the fields that `skipIfUntouched` skipped. */

@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -95,7 +94,7 @@ function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
   );
 }
 
-export function DriveFormScreen({ route }: StaticScreenProps<{ driveId: string } | undefined>): ReactNode {
+export function DriveFormScreen({ route }: { route: { params?: { driveId: string } } }): ReactNode {
   const driveQuery = useGetDriveQuery(route.params?.driveId ?? skipToken);
   const vehiclesQuery = useListVehiclesQuery();
   useLeaveWhenDeleted(driveQuery.data);

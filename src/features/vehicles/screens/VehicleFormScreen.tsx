@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -104,9 +103,7 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
   );
 }
 
-export function VehicleFormScreen({
-  route,
-}: StaticScreenProps<{ vehicleId: string } | undefined>): ReactNode {
+export function VehicleFormScreen({ route }: { route: { params?: { vehicleId: string } } }): ReactNode {
   const query = useGetVehicleQuery(route.params?.vehicleId ?? skipToken);
   if (route.params && query.data === undefined) return <QueryStatus query={query} />;
   return <VehicleForm storedVehicle={query.data ?? null} />;

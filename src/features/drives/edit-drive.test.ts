@@ -1,0 +1,53 @@
+import { getJanuaryMs, listStoredDrives, storeDrive, storeReading } from '@tests/support/drive-records';
+import { startRuntime } from '@tests/support/start-runtime';
+import { driveApi } from './drive-api';
+import { saveDriveChanges } from './edit-drive';
+
+test('keeps the stored date when the start time is untouched', async () => {
+  const app = await startRuntime();
+  const drive = storeDrive(app, { localDate: '2027-01-09' });
+
+  saveDriveChanges(app.services.database, drive, { note: 'Recorded in Honolulu' });
+
+  expect(listStoredDrives(app)[0].localDate).toBe('2027-01-09');
+});
+
+test('does not mark a drive as edited when nothing changed', async () => {
+  const app = await startRuntime();
+
+  saveDriveChanges(app.services.database, storeDrive(app), {});
+
+  expect(listStoredDrives(app)[0].status).toBe('finished');
+});
+
+test.each([
+  ['a lower start', { odoStart: 990 }, { miles: 990, previousMiles: 1000.04 }],
+  ['a lower end', { odoEnd: 995 }, { miles: 995, previousMiles: 1000.04 }],
+  ['the rounded value that is shown', { odoStart: 1000 }, null],
+])('checks %s against the reading before it', async (_case, changes, expected) => {
+  const app = await startRuntime();
+  storeReading(app, 1000.04, getJanuaryMs(1));
+
+  expect(saveDriveChanges(app.services.database, storeDrive(app), changes)).toEqual(expected);
+});
+
+test('does not report a confirmed lower reading again on an unrelated edit', async () => {
+  const app = await startRuntime();
+  storeReading(app, 1000, getJanuaryMs(1));
+  const drive = storeDrive(app, { odoStart: 5, isOdoStartTyped: true });
+
+  expect(saveDriveChanges(app.services.database, drive, { category: 'pickup' })).toBeNull();
+});
+
+test.each([
+  ['saveDriveChanges', (drive) => ({ drive, changes: { distanceMiles: 1 } })],
+  ['linkEarning', (drive) => ({ driveId: drive.id, earningId: null })],
+  ['deleteDrive', (drive) => drive.id],
+])('%s rejects a drive that is recording', async (endpoint, createArgument) => {
+  const app = await startRuntime();
+  const drive = storeDrive(app, { id: 'active', status: 'recording', endAtMs: null });
+
+  const result = await app.store.dispatch(driveApi.endpoints[endpoint].initiate(createArgument(drive)));
+
+  expect(result.error?.message).toBe('Drive active is still recording');
+});

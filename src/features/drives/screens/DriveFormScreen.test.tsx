@@ -1,0 +1,197 @@
+import { screen } from '@testing-library/react-native';
+import { recordsApi } from '@/store/records-api';
+import { updatePreferences } from '@/store/preferences-slice';
+import {
+  getJanuaryMs,
+  listOdometerRanges,
+  listStoredDrives,
+  storeDrive,
+  storeReading,
+  storeVehicle,
+} from '@tests/support/drive-records';
+import {
+  answerDialog,
+  openTab,
+  pickDateTime,
+  pickOption,
+  press,
+  renderApp,
+  runAndSettle,
+  typeText,
+} from '@tests/support/render-app';
+import { startRuntime } from '@tests/support/start-runtime';
+
+/** The default vehicle read 1,000 on January 1. */
+async function startWithReading() {
+  const app = await startRuntime({ geocoder: null });
+  storeReading(app, 1000, getJanuaryMs(1));
+  storeVehicle(app, 'Van');
+  return app;
+}
+
+async function openNewForm() {
+  const app = await renderApp(await startWithReading());
+  await openTab('Drives');
+  await press('Add a drive');
+  await typeText('Distance', '10');
+  return app;
+}
+
+async function openEditForm(drive = {}, distanceUnit = 'mi') {
+  const app = await startWithReading();
+  app.store.dispatch(updatePreferences({ distanceUnit }));
+  storeDrive(app, drive);
+  await renderApp(app);
+  await openTab('Drives');
+  await press(/Work · Trip/);
+  await press('Edit');
+  return app;
+}
+
+describe('a new drive', () => {
+  test('appears in the list as a manual drive', async () => {
+    await openNewForm();
+    await press('Pickup', 'radio');
+    await typeText('From (optional)', "O'Hare <T2>");
+
+    await press('Save');
+
+    expect(screen.getByRole('button', { name: /Work · Pickup/ })).toHaveTextContent(
+      /10.0 miO'Hare <T2>.*Manual/,
+    );
+  });
+
+  test.each([
+    ['Distance', '', 'Enter a distance above 0.'],
+    ['Distance', '0', 'Enter a distance above 0.'],
+    ['Distance', '1000.1', 'Enter 1,000 mi or less.'],
+    ['Start odometer', '-5', 'Enter 0 or more.'],
+  ])('rejects %s "%s"', async (label, text, message) => {
+    await openNewForm();
+
+    await typeText(label, text);
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test.each([
+    ['Started: time', '12:30', 'Pick a time that isn’t in the future.'],
+    ['Ended: time', '11:00', 'The drive can’t end before it starts.'],
+  ])('rejects %s %s', async (label, time, message) => {
+    await openNewForm();
+
+    await pickDateTime(label, time);
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('rejects an end reading below the start reading', async () => {
+    await openNewForm();
+
+    await typeText('Start odometer', '1200');
+    await typeText('End odometer', '1100');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Can’t be lower than the start.');
+  });
+
+  test('shows the calculated end reading as the driver types', async () => {
+    await openNewForm();
+
+    expect(screen.getByLabelText('End odometer')).toHaveProp('placeholder', '1010');
+  });
+
+  test('is not stored if the driver declines a lower reading', async () => {
+    const app = await openNewForm();
+    await typeText('Start odometer', '900');
+
+    await press('Save');
+    await answerDialog(app, false);
+
+    expect(listStoredDrives(app)).toEqual([]);
+  });
+
+  test('is stored once the driver confirms a lower reading', async () => {
+    const app = await openNewForm();
+    await typeText('Start odometer', '900');
+
+    await press('Save');
+    await answerDialog(app, true);
+
+    expect(listOdometerRanges(app)).toEqual([[900, 910]]);
+  });
+});
+
+describe('an edit', () => {
+  test('shows on the detail screen', async () => {
+    await openEditForm();
+
+    await typeText('Distance', '12.5');
+    await press('Save');
+
+    expect(screen.getByText('Odometer 1,012.5 mi')).toBeVisible();
+  });
+
+  test('moves the end with the start date', async () => {
+    const app = await openEditForm();
+
+    await pickDateTime('Started: date', '2027-01-04');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([
+      { localDate: '2027-01-04', startAtMs: getJanuaryMs(4, 9), endAtMs: getJanuaryMs(4, 9, 20) },
+    ]);
+  });
+
+  test('keeps the end when only the start time moves earlier', async () => {
+    const app = await openEditForm();
+
+    await pickDateTime('Started: time', '08:45');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([
+      { startAtMs: getJanuaryMs(10, 8, 45), endAtMs: getJanuaryMs(10, 9, 20) },
+    ]);
+  });
+
+  test('reassigns the vehicle', async () => {
+    const app = await openEditForm();
+
+    await pickOption('Vehicle', 'Van');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([{ vehicleId: 'Van', odoStart: null }]);
+  });
+
+  test('calculates a typed reading again once it is cleared', async () => {
+    const app = await openEditForm({ odoEnd: 1015, isOdoEndTyped: true });
+
+    await typeText('End odometer', '');
+    await press('Save');
+
+    expect(listOdometerRanges(app)).toEqual([[1000, 1010]]);
+  });
+
+  test('in kilometers leaves untouched values exact', async () => {
+    const app = await openEditForm({ distanceMiles: 3.14159, odoStart: 1001, isOdoStartTyped: true }, 'km');
+
+    await typeText('Note (optional)', 'Airport');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([
+      { distanceMiles: 3.14159, odoStart: 1001, note: 'Airport' },
+    ]);
+  });
+
+  test('keeps an address that arrived while the form was open', async () => {
+    const app = await openEditForm({ endLat: 30.3, endLon: -97.7 });
+    app.services.database.runSync("UPDATE drives SET endAddress = '610 Verro St'", []);
+    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+
+    await typeText('Note (optional)', 'Airport');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([{ endAddress: '610 Verro St', note: 'Airport' }]);
+  });
+});

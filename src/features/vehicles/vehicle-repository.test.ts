@@ -1,0 +1,126 @@
+import { upsertRow } from '@/database/database';
+import {
+  getJanuaryMs,
+  listOdometerRanges,
+  storeDrive,
+  storeReading,
+  storeVehicle,
+} from '@tests/support/drive-records';
+import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
+import { vehicleApi } from './vehicle-api';
+import {
+  getDefaultVehicle,
+  getVehicle,
+  listVehicles,
+  removeVehicle,
+  setDefaultVehicle,
+} from './vehicle-repository';
+
+async function startWithVan() {
+  const app = await startRuntime();
+  storeVehicle(app, 'Van');
+  return { app, database: app.services.database };
+}
+
+function storeExpense({ services }: TestRuntime, vehicleId: string) {
+  const expense = {
+    id: 'gas',
+    localDate: '2027-01-10',
+    spentAtMs: Date.now(),
+    category: 'gas',
+    amountCents: 4000,
+  };
+  upsertRow(services.database, 'expenses', { ...expense, vehicleId });
+}
+
+test('deletes a vehicle with no records', async () => {
+  const { database } = await startWithVan();
+
+  removeVehicle(database, 'Van');
+
+  expect(getVehicle(database, 'Van')).toBeNull();
+});
+
+test.each([
+  ['a drive', (app) => storeDrive(app, { vehicleId: 'Van' })],
+  ['an expense', (app) => storeExpense(app, 'Van')],
+  ['a reading', (app) => storeReading(app, 1000, Date.now(), 'Van')],
+])('archives a vehicle with %s', async (_case, storeRecord) => {
+  const { app, database } = await startWithVan();
+  storeRecord(app);
+
+  removeVehicle(database, 'Van');
+
+  expect(getVehicle(database, 'Van')?.isArchived).toBe(true);
+});
+
+test('makes another vehicle the default when the default is removed', async () => {
+  const { database } = await startWithVan();
+
+  removeVehicle(database, getDefaultVehicle(database).id);
+
+  expect(getDefaultVehicle(database).name).toBe('Van');
+});
+
+test('refuses to remove the only vehicle in use', async () => {
+  const { app, database } = await startWithVan();
+  storeDrive(app, { vehicleId: 'Van' });
+  removeVehicle(database, 'Van');
+
+  expect(() => removeVehicle(database, getDefaultVehicle(database).id)).toThrow('onlyVehicle');
+});
+
+test('refuses to remove the vehicle of a drive that is recording', async () => {
+  const { app, database } = await startWithVan();
+  storeDrive(app, { vehicleId: 'Van', status: 'recording', endAtMs: null });
+
+  expect(() => removeVehicle(database, 'Van')).toThrow('recording');
+});
+
+test('keeps exactly one default vehicle', async () => {
+  const { database } = await startWithVan();
+
+  setDefaultVehicle(database, 'Van');
+
+  expect(listVehicles(database).map(({ name, isDefault }) => [name, isDefault])).toEqual([
+    ['Van', true],
+    ['My car', false],
+  ]);
+});
+
+describe('setUpFirstVehicle', () => {
+  function setUpVehicle({ store }: TestRuntime, odometerMiles: number | null) {
+    return store
+      .dispatch(vehicleApi.endpoints.setUpFirstVehicle.initiate({ name: 'Prius', odometerMiles }))
+      .unwrap();
+  }
+
+  test('renames the default vehicle', async () => {
+    const app = await startRuntime();
+
+    await setUpVehicle(app, null);
+
+    expect(listVehicles(app.services.database)).toMatchObject([{ name: 'Prius', isDefault: true }]);
+  });
+
+  test('gives odometer values to later drives', async () => {
+    const app = await startRuntime();
+
+    await setUpVehicle(app, 45_210);
+    storeDrive(app, { startAtMs: getJanuaryMs(10, 12) });
+
+    expect(listOdometerRanges(app)).toEqual([[45_210, 45_220]]);
+  });
+
+  test.each([
+    [45_120, [{ miles: 45_120 }]],
+    [null, []],
+  ])('replaces its first reading when repeated with %s', async (miles, expected) => {
+    const app = await startRuntime();
+
+    await setUpVehicle(app, 45_210);
+    await setUpVehicle(app, miles);
+
+    expect(app.services.database.getAllSync('SELECT miles FROM odometerReadings', [])).toEqual(expected);
+  });
+});
