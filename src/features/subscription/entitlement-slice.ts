@@ -16,6 +16,10 @@ export function isSubscribed({ status }: StoreEntitlement): boolean {
   return status === 'trial' || status === 'active';
 }
 
+export function isPaymentUnresolved(status: string): status is 'pending' | 'suspended' {
+  return status === 'pending' || status === 'suspended';
+}
+
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: entitlementSchema.parse({}),

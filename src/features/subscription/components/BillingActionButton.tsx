@@ -6,7 +6,7 @@ import type { BillingAction, BillingActions } from '../hooks/use-billing-actions
 interface BillingActionButtonProps {
   actions: BillingActions;
   action: BillingAction;
-  variant?: 'primary' | 'secondary';
+  variant?: 'primary' | 'secondary' | 'text';
   /** Replaces the action's own name. */
   label?: string;
 }

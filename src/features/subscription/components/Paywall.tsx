@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
-import { selectStoreEntitlement } from '../entitlement-slice';
+import { isPaymentUnresolved, selectStoreEntitlement } from '../entitlement-slice';
 import { useBillingActions } from '../hooks/use-billing-actions';
 import { BenefitList } from './BenefitList';
 import { BillingActionButton } from './BillingActionButton';
@@ -19,26 +19,27 @@ export function Paywall(): ReactNode {
   const actions = useBillingActions();
   const { status } = useAppSelector(selectStoreEntitlement);
   // The store refuses a second purchase until the first is resolved.
-  const isAwaitingPayment = status === 'pending' || status === 'suspended';
+  const isAwaitingPayment = isPaymentUnresolved(status);
+  const isLapsed = status === 'expired' || status === 'suspended';
   const offerHeadline = t(hasOverlay ? 'subscription.headlines.overlay' : 'subscription.headlines.reports');
 
   return (
     <ScrollScreen>
       <PremiumHero
         headline={status === 'none' ? offerHeadline : t(`subscription.statuses.${status}`)}
-        message={t(status === 'none' ? 'subscription.freeFeatures' : 'subscription.recordsAreKept')}
+        message={t(isLapsed ? 'subscription.recordsAreKept' : 'subscription.freeFeatures')}
       />
       <BenefitList />
       {isAwaitingPayment ? (
         <>
           <BillingNotice kind={status} />
           <ManageButton />
-          {actions.notice && actions.notice !== status && <BillingNotice kind={actions.notice} />}
+          {actions.notice && !isPaymentUnresolved(actions.notice) && <BillingNotice kind={actions.notice} />}
         </>
       ) : (
         <PlanOffer actions={actions} />
       )}
-      <BillingActionButton actions={actions} action="restore" variant="secondary" />
+      <BillingActionButton actions={actions} action="restore" variant="text" />
       <StoreLinks
         names={isAwaitingPayment ? ['termsUrl', 'privacyUrl'] : ['managementUrl', 'termsUrl', 'privacyUrl']}
       />

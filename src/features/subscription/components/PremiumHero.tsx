@@ -37,7 +37,7 @@ export function PremiumHero({ headline, message }: { headline: string; message: 
         </AppText>
       </Row>
       <Column gap="xs">
-        <AppText variant="title" color="onPrimary" isCentered>
+        <AppText variant="title" color="onPrimary" isCentered style={styles.headline}>
           {headline}
         </AppText>
         <AppText color="onPrimary" isCentered>
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radius.card,
   },
+  headline: { maxWidth: 300, alignSelf: 'center' },
 });

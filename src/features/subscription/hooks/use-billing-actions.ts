@@ -4,7 +4,7 @@ import { useSnackbar } from '@/components/ui/Snackbar';
 import { getBillingFailure, type BillingFailure } from '@/services/billing';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch } from '@/store/hooks';
-import { isSubscribed } from '../entitlement-slice';
+import { isPaymentUnresolved, isSubscribed } from '../entitlement-slice';
 import { cacheStoreEntitlement } from '../refresh-entitlement';
 
 export type BillingAction = 'startTrial' | 'subscribe' | 'restore';
@@ -38,7 +38,7 @@ export function useBillingActions(): BillingActions {
       if (isSubscribed(entitlement)) {
         haptics.playLightImpact();
         showSnackbar({ message: t(action === 'restore' ? 'subscription.restored' : 'subscription.welcome') });
-      } else if (entitlement.status === 'pending' || entitlement.status === 'suspended') {
+      } else if (isPaymentUnresolved(entitlement.status)) {
         setNotice(entitlement.status);
       } else {
         setNotice(action === 'restore' ? 'nothingToRestore' : 'unknown');

@@ -4,7 +4,7 @@ export const subscription = {
   headlines: { overlay: 'Make every mile pay', reports: 'Be ready for tax time' },
   freeFeatures: 'Tracking, expenses and profit stay free.',
   recordsAreKept: 'All your records are still here.',
-  earlyAccessTerms: 'For a limited time. Nothing is charged when it ends.',
+  earlyAccessTerms: 'Limited time. No charge when it ends.',
   thanks: 'Thanks for driving with Worthmile.',
   statuses: {
     none: 'Free plan',
@@ -17,7 +17,7 @@ export const subscription = {
   },
   endDates: { trial: 'Trial ends {{date}}', active: 'Paid through {{date}}' },
   benefits: {
-    overlay: { title: 'Offer overlay', detail: 'Accept or decline at a glance, right over the gig app' },
+    overlay: { title: 'Offer overlay', detail: 'See if an offer is worth it, right over the gig app' },
     reports: {
       title: 'PDF mileage reports',
       detail: 'Dates, addresses and odometer readings for your taxes',

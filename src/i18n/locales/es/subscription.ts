@@ -4,7 +4,7 @@ export const subscription = {
   headlines: { overlay: 'Que cada milla rinda', reports: 'Tus millas, en orden' },
   freeFeatures: 'Millas, gastos y ganancias siguen gratis.',
   recordsAreKept: 'Todos tus registros siguen aquí.',
-  earlyAccessTerms: 'Por tiempo limitado. No se te cobra nada al terminar.',
+  earlyAccessTerms: 'Por tiempo limitado y sin cobro al final.',
   thanks: 'Gracias por manejar con Worthmile.',
   statuses: {
     none: 'Plan gratis',

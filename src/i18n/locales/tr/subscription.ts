@@ -17,7 +17,7 @@ export const subscription = {
   },
   endDates: { trial: 'Deneme bitişi: {{date}}', active: '{{date}} tarihine kadar ödendi' },
   benefits: {
-    overlay: { title: 'Teklif kartı', detail: 'Uygulamanın üzerinde, bir bakışta kabul ya da ret' },
+    overlay: { title: 'Teklif kartı', detail: 'Teklife değer mi, uygulamanın üzerinde hemen gör' },
     reports: { title: 'PDF mil raporları', detail: 'Vergin için tarih, adres ve sayaç değerleri' },
     sharing: { title: 'Muhasebecin için hazır', detail: 'İstediğin araç ve dönemin kaydını gönder' },
   },
@@ -58,7 +58,7 @@ export const subscription = {
     subscribe: 'Abone ol',
     restore: 'Satın alımı geri yükle',
   },
-  skipTrial: 'Denemeden abone ol',
+  skipTrial: 'Deneme olmadan abone ol',
   links: { managementUrl: 'Aboneliği yönet', termsUrl: 'Koşullar', privacyUrl: 'Gizlilik' },
   linkFailed: 'Bağlantı açılamadı.',
   welcome: 'Premium’a hoş geldin',
