@@ -17,6 +17,7 @@ const APPEARANCES: Partial<Record<NoticeKind, Appearance>> = {
   suspended: { icon: 'pause-circle-outline', tone: 'warning' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'warning' },
   nothingToRestore: { icon: 'information-circle-outline', tone: 'neutral' },
+  restoreIncomplete: { icon: 'information-circle-outline', tone: 'neutral' },
 };
 
 export function BillingNotice({ kind }: { kind: NoticeKind }): ReactNode {

@@ -8,11 +8,12 @@ import { isPaymentUnresolved, isSubscribed } from '../entitlement-slice';
 import { cacheStoreEntitlement } from '../refresh-entitlement';
 
 export type BillingAction = 'startTrial' | 'subscribe' | 'restore';
-export type NoticeKind = Exclude<BillingFailure, 'cancelled'> | 'pending' | 'suspended' | 'nothingToRestore';
+export type NoticeKind =
+  Exclude<BillingFailure, 'cancelled'> | 'pending' | 'suspended' | 'nothingToRestore' | 'restoreIncomplete';
 
 export interface BillingActions {
   runningAction: BillingAction | null;
-  /** Why the last action gave no access. Null after a success or a cancellation. */
+  /** Why the last action gave no access. Null after a success or a cancelled purchase. */
   notice: NoticeKind | null;
   /** A call made while another runs is ignored. */
   runAction(action: BillingAction): Promise<void>;
@@ -46,6 +47,8 @@ export function useBillingActions(): BillingActions {
     } catch (error) {
       const failure = getBillingFailure(error);
       if (failure !== 'cancelled') setNotice(failure);
+      // The App Store also reports a restore with no network as cancelled.
+      else if (action === 'restore') setNotice('restoreIncomplete');
     } finally {
       isRunning.current = false;
       setRunningAction(null);

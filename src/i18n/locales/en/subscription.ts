@@ -66,6 +66,7 @@ export const subscription = {
     pending: 'The store is waiting for payment or approval. Premium starts as soon as it goes through.',
     suspended: 'Your subscription is paused or a payment failed. Fix it in the store to get Premium back.',
     nothingToRestore: 'No active subscription on this store account. Sign in with the one you bought it on.',
+    restoreIncomplete: 'Restore didn’t finish. Check your connection and sign in when asked.',
     unreachable: 'Couldn’t reach the store. Check your connection and try again.',
     paymentDeclined: 'Your payment was declined. Add funds or choose another payment method.',
     notAllowed: 'The store can’t take this purchase. Check your account, payment method and restrictions.',

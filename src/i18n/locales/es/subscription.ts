@@ -68,6 +68,7 @@ export const subscription = {
       'Tu suscripción está en pausa o falló un pago. Resuélvelo en la tienda para recuperar Premium.',
     nothingToRestore:
       'Esta cuenta de la tienda no tiene una suscripción activa. Usa la cuenta con la que compraste.',
+    restoreIncomplete: 'La restauración no terminó. Revisa tu conexión e inicia sesión si se te pide.',
     unreachable: 'No se pudo conectar con la tienda. Revisa tu conexión e inténtalo de nuevo.',
     paymentDeclined: 'Se rechazó tu pago. Agrega fondos o elige otro método de pago.',
     notAllowed: 'La tienda no acepta esta compra. Revisa tu cuenta, tu método de pago y las restricciones.',

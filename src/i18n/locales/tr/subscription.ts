@@ -67,6 +67,7 @@ export const subscription = {
     pending: 'Mağaza ödeme ya da onay bekliyor. Tamamlanınca Premium hemen başlar.',
     suspended: 'Aboneliğin duraklatıldı ya da ödeme alınamadı. Premium’a dönmek için mağazadan düzelt.',
     nothingToRestore: 'Bu mağaza hesabında etkin abonelik yok. Satın aldığın hesapla giriş yap.',
+    restoreIncomplete: 'Geri yükleme tamamlanmadı. Bağlantını kontrol et, istenirse giriş yap.',
     unreachable: 'Mağazaya ulaşılamadı. Bağlantını kontrol edip tekrar dene.',
     paymentDeclined: 'Ödemen reddedildi. Bakiye ekle ya da başka bir ödeme yöntemi seç.',
     notAllowed: 'Mağaza bu satın alımı kabul etmiyor. Hesabını, ödeme yöntemini ve kısıtlamaları kontrol et.',
