@@ -5,11 +5,13 @@ export interface FakePdfPrinter extends PdfPrinter {
   documents: Map<string, PdfRequest>;
 }
 
-export function createFakePdf(): FakePdfPrinter {
+export function createFakePdf(renderDurationMs = 0): FakePdfPrinter {
   const documents = new Map<string, PdfRequest>();
   return {
     documents,
-    async printToFile(request) {
+    async printToFile(request, signal) {
+      await new Promise((resolve) => setTimeout(resolve, renderDurationMs));
+      if (signal.aborted) return null;
       const uri = `file:///cache/${request.fileName}`;
       documents.set(uri, request);
       return uri;

@@ -4,6 +4,9 @@ import { createFakeFiles } from '../fakes/fake-files';
 import { createFakePdf } from '../fakes/fake-pdf';
 import { createFakeSharing } from '../fakes/fake-sharing';
 
+/** Long enough to see the progress state. */
+const RENDER_DURATION_MS = 1000;
+
 function pickBrowserFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -17,7 +20,8 @@ function pickBrowserFile(): Promise<PickedFile | null> {
 }
 
 function openHtml(html: string): void {
-  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  const tab = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  if (!tab) throw new Error('The browser blocked the tab for the report');
 }
 
 function downloadText(fileName: string, text: string, mimeType: string): void {
@@ -28,7 +32,7 @@ function downloadText(fileName: string, text: string, mimeType: string): void {
 /** Sharing a PDF opens its HTML in a new tab, and sharing a text file downloads it. */
 export function createBrowserFileServices(): Pick<FakeServices, 'files' | 'pdf' | 'sharing'> {
   const files = { ...createFakeFiles(), pickFile: pickBrowserFile };
-  const pdf = createFakePdf();
+  const pdf = createFakePdf(RENDER_DURATION_MS);
   async function shareFile(uri: string, mimeType: string): Promise<void> {
     const html = pdf.documents.get(uri)?.html;
     const text = files.cacheFiles.get(uri);

@@ -5,7 +5,7 @@ import { prepareCacheFile } from './files';
 
 export function createDevicePdf(): PdfPrinter {
   return {
-    async printToFile({ html, fileName, pageWidthPoints, pageHeightPoints }) {
+    async printToFile({ html, fileName, pageWidthPoints, pageHeightPoints }, signal) {
       const { uri } = await printToFileAsync({
         html,
         width: pageWidthPoints,
@@ -13,9 +13,14 @@ export function createDevicePdf(): PdfPrinter {
         // Without this, Android's web view applies the system font scale to the document.
         textZoom: 100,
       });
+      const temporaryFile = new File(uri);
+      if (signal.aborted) {
+        temporaryFile.delete();
+        return null;
+      }
       // expo-print has no file name option.
       const namedFile = prepareCacheFile(fileName);
-      await new File(uri).move(namedFile, { overwrite: true });
+      await temporaryFile.move(namedFile, { overwrite: true });
       return namedFile.uri;
     },
   };
