@@ -1,0 +1,221 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Drive } from '@/features/drives/drive';
+import { updatePreferences } from '@/store/preferences-slice';
+import { recordsApi } from '@/store/records-api';
+import { createFakePdf } from '@dev/fakes/fake-pdf';
+import { pickDateTime, pickOption, press, runAndSettle, setSwitch } from '@tests/support/render-app';
+import { storeDrives, storeMidnightReading, storeVehicleFields } from '@tests/support/report-records';
+import { advanceTime, getSharedPdf, openReports } from '@tests/support/report-steps';
+import { setPremiumStatus, startRuntime } from '@tests/support/start-runtime';
+
+async function openWithDrives(drives: Partial<Drive>[], renderDurationMs = 0) {
+  const app = await startRuntime({ pdf: createFakePdf(renderDurationMs) });
+  setPremiumStatus(app, 'active');
+  storeVehicleFields(app, { id: 'van', name: 'Van', isArchived: true });
+  storeMidnightReading(app, '2026-01-01', 1000);
+  storeDrives(app, drives);
+  await openReports(app);
+  return app;
+}
+
+function getGenerateButton() {
+  return screen.getByRole('button', { name: 'Generate PDF' });
+}
+
+describe('the preview', () => {
+  test('disables generating when no drive matches', async () => {
+    await openWithDrives([]);
+
+    expect(screen.getByText('No drives to report')).toBeOnTheScreen();
+    expect(getGenerateButton()).toBeDisabled();
+  });
+
+  test('follows the preset', async () => {
+    await openWithDrives([{}, { localDate: '2026-12-05', distanceMiles: 100 }]);
+
+    await press('Last month', 'radio');
+
+    expect(screen.getByText('$76.00')).toBeOnTheScreen();
+  });
+
+  test('follows the vehicle, which can be archived', async () => {
+    await openWithDrives([{}, { vehicleId: 'van', distanceMiles: 4 }]);
+
+    await pickOption('Vehicle', 'Van');
+
+    expect(screen.getByText('4.00 work miles · 1 drive')).toBeOnTheScreen();
+  });
+
+  test('adds personal miles without deducting them', async () => {
+    await openWithDrives([{}, { category: 'personal', distanceMiles: 4 }]);
+
+    await setSwitch('Include personal miles', true);
+
+    expect(screen.getByLabelText('Personal: 4.00')).toBeOnTheScreen();
+    expect(screen.getByText('$7.25')).toBeOnTheScreen();
+  });
+
+  test('says that a recording drive is not counted yet', async () => {
+    await openWithDrives([{}, { status: 'recording', endAtMs: null }]);
+
+    expect(screen.getByText('10.00 work miles · 1 drive')).toBeOnTheScreen();
+    expect(screen.getByText('The drive being recorded is added when it ends.')).toBeOnTheScreen();
+  });
+
+  test('asks to confirm a default rate only while the range uses one', async () => {
+    await openWithDrives([{}, { localDate: '2026-12-05' }]);
+    expect(screen.getByRole('button', { name: /2027 rate/ })).toBeOnTheScreen();
+
+    await press('Last year', 'radio');
+
+    expect(screen.queryByRole('button', { name: /2027 rate/ })).toBeNull();
+  });
+
+  test('offers a retry when the totals fail to load', async () => {
+    const { services } = await openWithDrives([{ localDate: '2026-12-05' }]);
+    jest.spyOn(services.database, 'getAllSync').mockImplementationOnce(() => {
+      throw new Error('disk I/O error');
+    });
+    await press('Last year', 'radio');
+
+    await press('Try again');
+
+    expect(screen.getByText('$7.60')).toBeOnTheScreen();
+  });
+});
+
+describe('custom dates', () => {
+  test('select the drives between them', async () => {
+    await openWithDrives([{ localDate: '2027-01-04' }, {}, { localDate: '2027-01-06' }]);
+    await press('Pick dates', 'radio');
+
+    await pickDateTime('From: date', '2027-01-05');
+    await pickDateTime('To: date', '2027-01-05');
+
+    expect(screen.getByText('10.00 work miles · 1 drive')).toBeOnTheScreen();
+  });
+
+  test('start as the dates of the previous preset', async () => {
+    await openWithDrives([{ localDate: '2026-12-05' }]);
+    await press('Last month', 'radio');
+
+    await press('Pick dates', 'radio');
+
+    expect(screen.getByText('Deduction · Dec 1, 2026 – Dec 31, 2026')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['From: date', '2027-01-02', 'Pick the start date or a later one.'],
+    ['To: date', '2027-01-11', 'Pick today or an earlier date.'],
+  ])('reject "%s" of %s for last month', async (label, date, message) => {
+    await openWithDrives([{ localDate: '2026-12-05' }]);
+    await press('Last month', 'radio');
+    await press('Pick dates', 'radio');
+
+    await pickDateTime(label, date);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(getGenerateButton()).toBeDisabled();
+  });
+});
+
+describe('incomplete drives', () => {
+  test.each([
+    ['1 drive is missing an address.', '2 Oak St'],
+    ['1 drive is missing an odometer reading.', '3 Ash St'],
+  ])('"%s" links to that drive', async (message, expectedAddress) => {
+    await openWithDrives([
+      { startAddress: '1 Elm St' },
+      { startAddress: '2 Oak St', endAddress: null },
+      { startAddress: '3 Ash St', vehicleId: 'van' },
+    ]);
+
+    await press(new RegExp(message));
+
+    expect(screen.getByText(/^\d \w+ St$/)).toHaveTextContent(expectedAddress);
+  });
+
+  test('leave the list when they are completed', async () => {
+    const app = await openWithDrives([{ endAddress: null }]);
+    await press(/missing an address/);
+
+    storeDrives(app, [{}]);
+    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+
+    expect(screen.getByText('Nothing is missing')).toBeOnTheScreen();
+  });
+});
+
+describe('generating', () => {
+  test('shows the progress', async () => {
+    await openWithDrives([{}], 5000);
+
+    await press('Generate PDF');
+
+    expect(screen.getByText('Creating 2 pages…')).toBeOnTheScreen();
+    expect(getGenerateButton()).toBeBusy();
+  });
+
+  test('shares once on a double tap', async () => {
+    const { services } = await openWithDrives([{}]);
+    const button = getGenerateButton();
+
+    await runAndSettle(() => [fireEvent.press(button), fireEvent.press(button)]);
+
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('keeps no file and opens no share sheet after the driver leaves the screen', async () => {
+    const { services } = await openWithDrives([{ endAddress: null }], 5000);
+    await press('Generate PDF');
+
+    await press(/missing an address/);
+    await advanceTime(5000);
+
+    expect(services.pdf.documents.size).toBe(0);
+    expect(services.sharing.sharedFiles).toEqual([]);
+  });
+
+  test('reports a print failure', async () => {
+    const { services } = await openWithDrives([{}]);
+    jest.spyOn(services.pdf, 'printToFile').mockRejectedValueOnce(new Error('No space left on device'));
+
+    await press('Generate PDF');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t create the PDF/);
+    expect(getGenerateButton()).toBeEnabled();
+  });
+
+  test('reports a print timeout after three minutes', async () => {
+    await openWithDrives([{}], 600_000);
+    await press('Generate PDF');
+
+    await advanceTime(180_000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t create the PDF/);
+  });
+
+  test('uses miles when the display unit is kilometers', async () => {
+    const app = await openWithDrives([{}]);
+    await press('Generate PDF');
+    const { html } = getSharedPdf(app);
+
+    await runAndSettle(() => app.store.dispatch(updatePreferences({ distanceUnit: 'km' })));
+    await press('Generate PDF');
+
+    expect(getSharedPdf(app).html).toBe(html);
+  });
+
+  test.each([
+    [false, 'Sayfa 1 / 2'],
+    [true, 'Page 1 of 2'],
+  ])('in Turkish with the English switch %s prints "%s"', async (isEnglish, expectedText) => {
+    const app = await openWithDrives([{}]);
+    await runAndSettle(() => app.store.dispatch(updatePreferences({ language: 'tr' })));
+    await setSwitch('PDF İngilizce olsun', isEnglish);
+
+    await press('PDF oluştur');
+
+    expect(getSharedPdf(app).html).toContain(expectedText);
+  });
+});
