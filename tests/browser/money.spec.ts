@@ -28,7 +28,7 @@ test('Undo restores two swiped expenses', async ({ preview }) => {
 });
 
 test('scrolling loads earlier earnings', async ({ preview, page }) => {
-  await page.clock.setFixedTime(new Date(2027, 0, 20, 22));
+  await page.clock.setSystemTime(new Date(2027, 0, 20, 22));
   await page.reload();
   await preview.clickControl('Load sample history');
   await preview.press('Profit', 'tab');

@@ -20,7 +20,7 @@ function LegendEntry({ part: { label, color, cents } }: { part: BreakdownPart })
   const { colors } = useTheme();
   const amount = useFormatter().formatMoney(cents);
   return (
-    <Row gap="sm" accessible role="group" aria-label={`${label}: ${amount}`}>
+    <Row style={styles.entry} accessible role="group" aria-label={`${label}: ${amount}`}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
       <AppText variant="caption" color="secondaryText">
         {label}
@@ -61,8 +61,9 @@ export function BreakdownChart({ parts }: { parts: BreakdownPart[] }): ReactNode
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { flexBasis: BAR_HEIGHT / 2, height: BAR_HEIGHT, borderRadius: radius.pill },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   legendColumn: { flexGrow: 1, maxWidth: '100%' },
+  entry: { gap: 6 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   amount: { marginStart: 'auto', flexShrink: 0, fontWeight: '600' },
 });

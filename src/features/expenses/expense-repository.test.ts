@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildExpense } from '@tests/support/money-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { getExpensePage, saveExpense } from './expense-repository';

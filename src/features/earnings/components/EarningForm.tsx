@@ -5,8 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
-import { RecordFormActions } from '@/components/ui/RecordFormActions';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { Columns, SpacedRow } from '@/components/ui/Stack';
 import { NumberField, TextField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -54,10 +53,8 @@ export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps):
   const platformOptions = EARNING_PLATFORMS.map((value) => ({ value, label: t(`platforms.${value}`) }));
 
   return (
-    <ScrollScreen
-      footer={<RecordFormActions recordType="earnings" onSave={submitForm} onDelete={onDelete} />}
-    >
-      <Card variant="summary">
+    <RecordFormScreen recordType="earnings" onSave={submitForm} onDelete={onDelete}>
+      <Card>
         <Columns>
           <NumberField
             control={control}
@@ -88,6 +85,6 @@ export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps):
         )}
         <TextField control={control} name="note" label={t('common.note')} />
       </Card>
-    </ScrollScreen>
+    </RecordFormScreen>
   );
 }

@@ -3,8 +3,7 @@ import { Controller } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PickerField } from '@/components/ui/PickerField';
-import { RecordFormActions } from '@/components/ui/RecordFormActions';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { NumberField, TextField } from '@/components/ui/TextField';
 import type { Vehicle } from '@/features/vehicles/vehicle';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -35,10 +34,8 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
   ];
 
   return (
-    <ScrollScreen
-      footer={<RecordFormActions recordType="expenses" onSave={submitForm} onDelete={onDelete} />}
-    >
-      <Card variant="summary">
+    <RecordFormScreen recordType="expenses" onSave={submitForm} onDelete={onDelete}>
+      <Card>
         <NumberField
           control={control}
           name="amountCents"
@@ -76,6 +73,6 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
         />
         <TextField control={control} name="note" label={t('common.note')} />
       </Card>
-    </ScrollScreen>
+    </RecordFormScreen>
   );
 }

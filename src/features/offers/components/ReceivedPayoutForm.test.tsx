@@ -21,7 +21,7 @@ async function renderOffer(platform: Offer['platform'] = 'doordash') {
 
 async function savePayout(total: string, tips?: string) {
   await typeText('Payout received', total);
-  if (tips) await typeText('Of that, tips', tips);
+  if (tips) await typeText('Tips included', tips);
   await press('Save');
 }
 

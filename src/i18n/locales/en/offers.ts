@@ -47,7 +47,7 @@ export const offers = {
     decision: 'What did you do?',
     received: 'Payout received',
     receivedHint: 'What you were paid in the end, with tips.',
-    receivedTips: 'Of that, tips',
+    receivedTips: 'Tips included',
     tipsExceedPayout: 'Tips can’t be more than the payout.',
     estimateNote: '~ The offer showed a deadline but no duration, so the time runs until that deadline.',
     addOnNote: 'This was an add-on. Its numbers are on top of the delivery you already had.',

@@ -47,7 +47,7 @@ export const offers = {
     decision: '¿Qué hiciste?',
     received: 'Pago recibido',
     receivedHint: 'Lo que te pagaron al final, con propinas.',
-    receivedTips: 'De eso, propinas',
+    receivedTips: 'Propina incluida',
     tipsExceedPayout: 'Las propinas no pueden superar el pago.',
     estimateNote:
       '~ La oferta mostraba una hora límite y no una duración, así que el tiempo cuenta hasta esa hora.',

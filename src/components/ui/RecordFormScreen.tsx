@@ -1,19 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { ScrollScreen } from './Screen';
 
-interface RecordFormActionsProps {
+interface RecordFormScreenProps {
   recordType: 'earnings' | 'expenses';
   onSave: () => void;
   /** Absent for a record that is not stored yet. */
   onDelete?: () => void;
+  children: ReactNode;
 }
 
-export function RecordFormActions({ recordType, onSave, onDelete }: RecordFormActionsProps): ReactNode {
+/** A form with Save at the bottom, whether it adds or edits, so that Delete never takes Save's position. */
+export function RecordFormScreen({
+  recordType,
+  onSave,
+  onDelete,
+  children,
+}: RecordFormScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Button label={t(`${recordType}.form.save`)} onPress={onSave} />
+    <ScrollScreen footer={<Button label={t(`${recordType}.form.save`)} onPress={onSave} />}>
+      {children}
       {onDelete && (
         <Button
           label={t(`${recordType}.form.delete`)}
@@ -22,6 +30,6 @@ export function RecordFormActions({ recordType, onSave, onDelete }: RecordFormAc
           onPress={onDelete}
         />
       )}
-    </>
+    </ScrollScreen>
   );
 }
