@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { createFakeBilling, type FakeBilling } from './fake-billing';
 import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivity';
+import { createFakeCrashReporter, type FakeCrashReporter } from './fake-crash-reporter';
 import { createFakeDialogs, type FakeDialogs } from './fake-dialogs';
 import { createFakeEarlyAccessFlag, type FakeEarlyAccessFlag } from './fake-early-access-flag';
 import { createFakeFiles, type FakeFiles } from './fake-files';
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   files: FakeFiles;
   sharing: FakeSharing;
   dialogs: FakeDialogs;
+  crashReporter: FakeCrashReporter;
 }
 
 /** An Android phone after a fresh install, for the preview, the tests and the benchmark. */
@@ -46,6 +48,8 @@ export async function createFakeServices(overrides: Partial<FakeServices> = {}):
     DateTimeInput: FakeDateTimeInput,
     dialogs: createFakeDialogs(),
     haptics: { playLightImpact() {} },
+    crashReporter: createFakeCrashReporter(),
+    setSystemTheme() {},
     createId: () => crypto.randomUUID(),
     getLanguageCodes: () => ['en'],
     ...overrides,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Runtime } from '@/app/runtime';
+import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { RECORD_TAGS, recordsApi } from '@/store/records-api';
 import { insertSampleHistory, type HistorySize } from '../samples/sample-history';
 import { ControlGroup } from './controls';
@@ -24,6 +25,9 @@ export function DataControls({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <ControlGroup title="Data">
       <button onClick={loadSampleHistory}>Load sample history</button>
+      <button onClick={() => runtime.runTask((dispatch) => dispatch(completeOnboarding()))}>
+        Skip onboarding
+      </button>
       <button onClick={resetPreview}>Reset to a fresh install</button>
     </ControlGroup>
   );

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { updatePreferences } from '@/store/preferences-slice';
 import { createFakeServices } from '@dev/fakes/create-fake-services';
-import { press, renderApp, runAndSettle } from '@tests/support/render-app';
+import { launchApp, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import type { TestRuntime } from '@tests/support/start-runtime';
 import { createRuntime } from './runtime';
 
 test('opens on a retry after the stored state could not be read', async () => {
   const services = await createFakeServices();
   jest.spyOn(services.stateStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
-  await renderApp({ services, runtime: createRuntime(services) } as TestRuntime);
+  await launchApp({ services, runtime: createRuntime(services) } as TestRuntime);
 
   await press('Try again');
 

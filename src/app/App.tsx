@@ -3,28 +3,41 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { SnackbarProvider } from '@/components/ui/Snackbar';
-import { ServicesContext } from '@/services/services-context';
+import { selectIsOnboardingComplete } from '@/features/onboarding/onboarding-slice';
+import { ServicesContext, useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemePreference } from '@/store/preferences-slice';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { AppSurface } from './AppSurface';
 import type { AppStore } from './create-store';
+import { ErrorBoundary } from './ErrorBoundary';
 import { FailedWriteNotice } from './FailedWriteNotice';
 import { ForegroundTasks } from './ForegroundTasks';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import { RootNavigator } from './RootNavigator';
 import type { Runtime } from './runtime';
 import { StartupErrorScreen } from './StartupErrorScreen';
 
 function ThemedApp(): ReactNode {
+  const { crashReporter } = useServices();
+  const isOnboardingComplete = useAppSelector(selectIsOnboardingComplete);
   return (
     <ThemeProvider preference={useAppSelector(selectThemePreference)}>
       <AppSurface>
         <SafeAreaProvider>
           <KeyboardProvider>
             <SnackbarProvider>
-              <RootNavigator />
+              <ErrorBoundary crashReporter={crashReporter}>
+                {isOnboardingComplete ? (
+                  <>
+                    <RootNavigator />
+                    <ForegroundTasks />
+                  </>
+                ) : (
+                  <OnboardingNavigator />
+                )}
+              </ErrorBoundary>
               <FailedWriteNotice />
-              <ForegroundTasks />
             </SnackbarProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

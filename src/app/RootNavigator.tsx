@@ -2,9 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FONT_FAMILY, typography } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-import { createNavigationTheme } from './navigation-theme';
+import { createNavigationTheme, createStackOptions } from './navigation-theme';
 import type { RootStackParamList } from './routes';
 import { renderDeductionScreens } from './stack/deduction-screens';
 import { renderDriveScreens } from './stack/drive-screens';
@@ -21,20 +20,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { fontSize, fontWeight } = typography.heading;
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
-      <Stack.Navigator
-        screenOptions={{
-          headerStyle: { backgroundColor: theme.colors.background },
-          headerShadowVisible: false,
-          headerTintColor: theme.colors.accent,
-          headerTitleAlign: 'center',
-          headerTitleStyle: { fontFamily: FONT_FAMILY, fontSize, fontWeight, color: theme.colors.text },
-          headerBackButtonDisplayMode: 'minimal',
-          headerBackButtonMenuEnabled: false,
-        }}
-      >
+      <Stack.Navigator screenOptions={createStackOptions(theme)}>
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}

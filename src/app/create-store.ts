@@ -1,7 +1,11 @@
-import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Store, type UnknownAction } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REGISTER, type Persistor } from 'redux-persist';
+import { backupSlice } from '@/features/backup/backup-slice';
+import { replaceSettings } from '@/features/backup/staged-settings';
+import { dashboardSlice } from '@/features/dashboard/dashboard-slice';
 import { deductionSlice } from '@/features/deduction/deduction-slice';
 import { offerSettingsSlice } from '@/features/offers/offer-settings-slice';
+import { onboardingSlice } from '@/features/onboarding/onboarding-slice';
 import { entitlementSlice } from '@/features/subscription/entitlement-slice';
 import { trackingSlice } from '@/features/tracking/tracking-slice';
 import type { Services } from '@/services/services';
@@ -11,7 +15,7 @@ import type { AppDispatch, RootState } from '@/store/types';
 import { recordFailedWrite, storageStatusSlice } from './storage-status-slice';
 import { STATE_VERSION, STORAGE_KEY, storedStateSchema, type StoredState } from './stored-state';
 
-const rootReducer = combineSlices(
+const slicesReducer = combineSlices(
   recordsApi,
   storageStatusSlice,
   preferencesSlice,
@@ -19,10 +23,23 @@ const rootReducer = combineSlices(
   deductionSlice,
   trackingSlice,
   entitlementSlice,
+  backupSlice,
+  dashboardSlice,
+  onboardingSlice,
 );
 
 declare module '@/store/types' {
-  interface RootState extends ReturnType<typeof rootReducer> {}
+  interface RootState extends ReturnType<typeof slicesReducer> {}
+}
+
+function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const nextState = slicesReducer(state, action);
+  if (!replaceSettings.match(action)) return nextState;
+  const { resetsOtherSlices, slices } = action.payload;
+  return {
+    ...nextState,
+    ...storedStateSchema.parse(resetsOtherSlices ? slices : { ...nextState, ...slices }),
+  };
 }
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

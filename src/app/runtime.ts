@@ -1,10 +1,15 @@
 import { prepareDatabase } from '@/database/prepare-database';
+import { recoverStagedSettings } from '@/features/backup/staged-settings';
 import { selectReadablePlatforms } from '@/features/offers/offer-settings-slice';
 import { ensureDefaultVehicle } from '@/features/vehicles/vehicle-repository';
 import { i18n } from '@/i18n/i18n';
 import { chooseLanguage } from '@/i18n/languages';
 import type { Services } from '@/services/services';
-import { selectLanguage } from '@/store/preferences-slice';
+import {
+  selectIsCrashReportingEnabled,
+  selectLanguage,
+  selectThemePreference,
+} from '@/store/preferences-slice';
 import type { AppThunk, RootState } from '@/store/types';
 import { createStore, type AppStore, type PersistedStore } from './create-store';
 import { readStoredState, storedStateSchema } from './stored-state';
@@ -14,7 +19,7 @@ export interface Runtime {
   services: Services;
   /** Starts once. After a failure, nothing has been overwritten and the next call tries again. */
   start(): Promise<AppStore>;
-  /** Starts if needed, dispatches `task`, and resolves once its state changes are stored. */
+  /** Starts if needed, dispatches `task`, and resolves once its state changes are stored. A failure is reported. */
   runTask(task: AppThunk<unknown>): Promise<void>;
 }
 
@@ -43,6 +48,12 @@ async function startApp(services: Services): Promise<PersistedStore> {
     await readStoredState(services.stateStorage, deviceLanguage),
   );
 
+  store.dispatch(recoverStagedSettings());
+
+  observeState(store, selectIsCrashReportingEnabled, (isEnabled) =>
+    services.crashReporter.setEnabled(isEnabled),
+  );
+  observeState(store, selectThemePreference, services.setSystemTheme);
   observeState(store, selectLanguage, (language) => void i18n.changeLanguage(language));
   observeState(store, selectReadablePlatforms, (platforms) =>
     services.offerReader?.setEnabledPlatforms(platforms),
@@ -79,8 +90,14 @@ export function createRuntime(services: Services): Runtime {
     start: async () => (await startOnce()).store,
     async runTask(task) {
       const { store, persistor } = await startOnce();
-      await store.dispatch(task);
-      await persistor.flush();
+      try {
+        await store.dispatch(task);
+      } catch (error) {
+        services.crashReporter.capture(error);
+        throw error;
+      } finally {
+        await persistor.flush();
+      }
     },
   };
 }

@@ -1,7 +1,10 @@
 import { getStoredState, type Storage } from 'redux-persist';
 import { z } from 'zod';
+import { backupStateSchema } from '@/features/backup/backup-slice';
+import { dashboardStateSchema } from '@/features/dashboard/dashboard-slice';
 import { deductionSettingsSchema } from '@/features/deduction/deduction-slice';
 import { offerSettingsSchema } from '@/features/offers/offer-settings-slice';
+import { onboardingStateSchema } from '@/features/onboarding/onboarding-slice';
 import { entitlementSchema } from '@/features/subscription/entitlement-slice';
 import { trackingSettingsSchema } from '@/features/tracking/tracking-slice';
 import type { Language } from '@/i18n/languages';
@@ -16,6 +19,9 @@ export const storedStateSchema = z.object({
   offerSettings: offerSettingsSchema.prefault({}),
   deduction: deductionSettingsSchema.prefault({}),
   tracking: trackingSettingsSchema.prefault({}),
+  backup: backupStateSchema.prefault({}),
+  dashboard: dashboardStateSchema.prefault({}),
+  onboarding: onboardingStateSchema.prefault({}),
   entitlement: entitlementSchema.prefault({}),
 });
 export type StoredState = z.infer<typeof storedStateSchema>;

@@ -7,7 +7,7 @@ export type ParsedNumber =
   | { status: 'ambiguous'; separator: string };
 
 const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[1-9]\d*([.,])\d{3}$/;
 const GROUPED_NUMBERS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
@@ -25,7 +25,9 @@ export function parseNumber(input: string, language: Language): ParsedNumber {
   if (/^[-−]/.test(text)) return { status: 'negative' };
 
   const separator = AMBIGUOUS_NUMBER.exec(text)?.[1];
-  if (separator && !(separator === ',' && language === 'en')) return { status: 'ambiguous', separator };
+  if (separator === ',' && language === 'en')
+    return { status: 'valid', value: Number(text.replace(',', '')) };
+  if (separator) return { status: 'ambiguous', separator };
 
   const match = [...GROUPED_NUMBERS, PLAIN_NUMBER].map((pattern) => pattern.exec(text)).find(Boolean);
   if (!match) return { status: 'invalid' };

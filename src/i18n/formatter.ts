@@ -61,7 +61,7 @@ export function createFormatter(language: Language, distanceUnit: DistanceUnit):
     // `parseNumber` rejects "1.125" as ambiguous and accepts "1.1250".
     return value === null
       ? ''
-      : formatNumber(value, fractionDigits, false).replace(/^[1-9]\d{0,2}[.,]\d{3}$/, '$&0');
+      : formatNumber(value, fractionDigits, false).replace(/^[1-9]\d*[.,]\d{3}$/, '$&0');
   }
 
   function formatDate(date: LocalDate | number, pattern: string = t('dates.fullPattern')): string {

@@ -1,7 +1,9 @@
 import type { Storage } from 'redux-persist';
 import type { Database } from '@/database/database';
+import type { ThemePreference } from '@/store/preferences-slice';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crash-reporter';
 import type { DateTimeInput } from './date-time-input';
 import type { Dialogs } from './dialogs';
 import type { EarlyAccessFlag } from './early-access-flag';
@@ -33,6 +35,9 @@ export interface Services {
   DateTimeInput: DateTimeInput;
   dialogs: Dialogs;
   haptics: Haptics;
+  crashReporter: CrashReporter;
+  /** Makes the system's own dialogs, pickers and keyboard match the app's theme. */
+  setSystemTheme(preference: ThemePreference): void;
   createId(): string;
   /** ISO 639 codes, most preferred first. */
   getLanguageCodes(): (string | null)[];

@@ -11,6 +11,7 @@ export const preferencesSchema = z.object({
   language: z.enum(LANGUAGES).default('en'),
   distanceUnit: z.enum(DISTANCE_UNITS).default('mi'),
   theme: z.enum(THEME_PREFERENCES).default('system'),
+  isCrashReportingEnabled: z.boolean().default(true),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -24,6 +25,8 @@ export const preferencesSlice = createSlice({
     }),
   },
   selectors: {
+    selectPreferences: (state) => state,
+    selectIsCrashReportingEnabled: (state) => state.isCrashReportingEnabled,
     selectLanguage: (state) => state.language,
     selectDistanceUnit: (state) => state.distanceUnit,
     selectThemePreference: (state) => state.theme,
@@ -31,5 +34,11 @@ export const preferencesSlice = createSlice({
 });
 
 export const { updatePreferences } = preferencesSlice.actions;
-export const { selectLanguage, selectDistanceUnit, selectThemePreference } = preferencesSlice.selectors;
+export const {
+  selectPreferences,
+  selectIsCrashReportingEnabled,
+  selectLanguage,
+  selectDistanceUnit,
+  selectThemePreference,
+} = preferencesSlice.selectors;
 export const selectFormatter = createSelector([selectLanguage, selectDistanceUnit], createFormatter);

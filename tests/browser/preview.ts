@@ -23,6 +23,12 @@ export class Preview {
     await this.phone.getByRole(role, { name }).first().click();
   }
 
+  /** Erases everything, as a fresh install does. */
+  async startOnboarding(): Promise<void> {
+    await Promise.all([this.page.waitForEvent('load'), this.clickControl('Reset to a fresh install')]);
+    await this.phone.getByRole('progressbar').waitFor();
+  }
+
   async goBack(): Promise<void> {
     await this.phone.getByLabel(/back$/i).filter({ visible: true }).click();
   }
@@ -36,14 +42,16 @@ export class Preview {
   }
 }
 
-/** Opens the preview after a fresh install. A console error or an uncaught exception fails the test. */
+/** Opens the preview with no data and onboarding skipped. A console error or an uncaught exception fails the test. */
 export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
     await page.goto('/');
-    await provide(new Preview(page));
+    const preview = new Preview(page);
+    await preview.clickControl('Skip onboarding');
+    await provide(preview);
     expect(errors).toEqual([]);
   },
 });

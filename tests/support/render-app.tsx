@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
+import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { emitAppState } from './app-state';
 import { startRuntime, type TestRuntime } from './start-runtime';
 
@@ -11,9 +12,15 @@ export async function runAndSettle(action: () => unknown = () => {}) {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-/** Renders the whole app, after a fresh install unless `app` is given. */
+/** Renders the whole app with onboarding behind it, and with no data unless `app` is given. */
 export async function renderApp(app?: TestRuntime) {
   const testRuntime = app ?? (await startRuntime());
+  testRuntime.store.dispatch(completeOnboarding());
+  return launchApp(testRuntime);
+}
+
+/** Renders the whole app in whatever state `testRuntime` has, which is onboarding after a fresh install. */
+export async function launchApp(testRuntime: TestRuntime) {
   render(<App runtime={testRuntime.runtime} />);
   await runAndSettle();
   return testRuntime;

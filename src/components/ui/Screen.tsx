@@ -21,6 +21,7 @@ export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactNode
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[screenStyles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >

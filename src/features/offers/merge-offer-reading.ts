@@ -9,7 +9,7 @@ export const MERGE_WINDOW_MS = 20 * MS_PER_SECOND;
 const NO_DRIFT = { payoutCents: 0, miles: 0 };
 const DRIFT = { payoutCents: 5, miles: 0.2 };
 
-/** Uber and Lyft recompute a card's values while the car moves. */
+/** Uber and Lyft recompute a card's values while the car moves. `OverlayController.kt` must allow as much. */
 const TOLERANCES: Record<GigPlatform, typeof DRIFT> = {
   uber: DRIFT,
   ubereats: DRIFT,

@@ -1,6 +1,8 @@
 import type { OfferReaderStatus } from '@/services/offer-reader';
 
 export type ReaderState =
+  /** The system has no way to read another app. */
+  | 'unsupported'
   /** The driver has not consented, or the service is off in system settings. */
   | 'off'
   /** The service is enabled, but the system has not bound it. */
@@ -17,7 +19,7 @@ interface ReaderConditions extends OfferReaderStatus {
   hasPremium: boolean;
 }
 
-/** Returns the first obstacle between the driver and an overlay. */
+/** Returns the state for the first unmet condition. */
 export function getReaderState(conditions: ReaderConditions): ReaderState {
   if (!conditions.hasConsent || !conditions.isEnabled) return 'off';
   if (!conditions.isConnected) return 'disconnected';

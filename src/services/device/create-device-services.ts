@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 import type { OfferReader } from '../offer-reader';
 import type { Services } from '../services';
 import { createDeviceBilling } from './billing';
@@ -35,6 +36,10 @@ export function createDeviceServices(): Services {
     DateTimeInput: DeviceDateTimeInput,
     dialogs: deviceDialogs,
     haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
+    // No crash reporting vendor is used, so nothing is sent.
+    crashReporter: { capture() {}, setEnabled() {} },
+    setSystemTheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     createId: randomUUID,
     getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
   };

@@ -60,7 +60,11 @@ export function ReaderActions({ offerReader, state }: ReaderActionsProps): React
   }
   return (
     <Column>
+      {state === 'locked' && (
+        <Button label={t('reader.seePremium')} onPress={() => navigation.navigate('Paywall')} />
+      )}
       <Button
+        variant={state === 'locked' ? 'secondary' : 'primary'}
         icon="eye-outline"
         label={t('reader.showTestOverlay')}
         onPress={() => offerReader.showTestOverlay(formatExampleOverlay(createId(), criteria, formatter))}

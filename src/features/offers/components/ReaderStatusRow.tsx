@@ -8,6 +8,7 @@ import { useGetLastReadTimesQuery } from '../offer-api';
 import type { ReaderState } from '../reader-state';
 
 const STATE_APPEARANCE: Record<ReaderState, { icon: IconName; tone: Tone }> = {
+  unsupported: { icon: 'flash-outline', tone: 'accent' },
   off: { icon: 'scan-outline', tone: 'neutral' },
   disconnected: { icon: 'warning-outline', tone: 'warning' },
   paused: { icon: 'pause-outline', tone: 'warning' },

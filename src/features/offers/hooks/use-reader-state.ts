@@ -1,12 +1,13 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { selectHasPremium } from '@/features/subscription/entitlement-slice';
-import type { OfferReader } from '@/services/offer-reader';
+import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectEnabledPlatforms, selectHasReaderConsent } from '../offer-settings-slice';
 import { getReaderState, type ReaderState } from '../reader-state';
 
-export function useReaderState(offerReader: OfferReader): ReaderState {
+export function useReaderState(): ReaderState {
+  const { offerReader } = useServices();
   const hasConsent = useAppSelector(selectHasReaderConsent);
   const hasEnabledPlatform = useAppSelector(selectEnabledPlatforms).length > 0;
   const hasPremium = useAppSelector(selectHasPremium);
@@ -15,15 +16,17 @@ export function useReaderState(offerReader: OfferReader): ReaderState {
   const subscribe = useCallback(
     (onChange: () => void) => {
       const subscriptions = [
-        offerReader.addListener('onStatusChange', onChange),
+        offerReader?.addListener('onStatusChange', onChange),
         AppState.addEventListener('change', onChange),
       ];
-      return () => subscriptions.forEach((subscription) => subscription.remove());
+      return () => subscriptions.forEach((subscription) => subscription?.remove());
     },
     [offerReader],
   );
 
   return useSyncExternalStore(subscribe, () =>
-    getReaderState({ ...offerReader.getStatus(), hasConsent, hasEnabledPlatform, hasPremium }),
+    offerReader
+      ? getReaderState({ ...offerReader.getStatus(), hasConsent, hasEnabledPlatform, hasPremium })
+      : 'unsupported',
   );
 }

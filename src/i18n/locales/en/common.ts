@@ -73,6 +73,8 @@ export const common = {
     loadFailed: 'Couldn’t load this',
     dataIsSafe: 'Nothing was changed or deleted.',
     saveFailed: 'Couldn’t save. Free up some storage and try again.',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your records are safe. Try again, or close and reopen Worthmile.',
     startupTitle: 'Couldn’t open your data',
     startupMessage:
       'Nothing was changed or deleted. Free up some storage, make sure Worthmile is up to date, and try again.',

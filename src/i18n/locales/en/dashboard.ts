@@ -9,6 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} more notice',
   showMore_other: '{{count}} more notices',
   showFewer: 'Show fewer',
-  odometerBanner: { message: 'Your mileage log has no odometer reading yet.', action: 'Add a reading' },
-  readerBanner: { message: 'See a verdict on each offer as it comes in.' },
+  odometerBanner: 'Your mileage log has no odometer reading yet.',
+  addReading: 'Add a reading',
+  readerBanner: 'See a verdict on each offer as it comes in.',
+  restartReader: 'Restart it',
 };

@@ -73,6 +73,8 @@ export const common = {
     loadFailed: 'No se pudo cargar',
     dataIsSafe: 'No se cambió ni se eliminó nada.',
     saveFailed: 'No se pudo guardar. Libera espacio e inténtalo de nuevo.',
+    crashTitle: 'Algo salió mal',
+    crashMessage: 'Tus registros están a salvo. Reintenta, o cierra y vuelve a abrir Worthmile.',
     startupTitle: 'No se pudieron abrir tus datos',
     startupMessage:
       'No se cambió ni se eliminó nada. Libera espacio, revisa que Worthmile esté actualizada e inténtalo de nuevo.',

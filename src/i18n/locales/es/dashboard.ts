@@ -9,9 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} aviso más',
   showMore_other: '{{count}} avisos más',
   showFewer: 'Ver menos',
-  odometerBanner: {
-    message: 'Tu registro de millas aún no tiene lectura del odómetro.',
-    action: 'Agregar una lectura',
-  },
-  readerBanner: { message: 'Mira si conviene cada oferta en cuanto llega.' },
+  odometerBanner: 'Tu registro de millas aún no tiene lectura del odómetro.',
+  addReading: 'Agregar una lectura',
+  readerBanner: 'Mira si conviene cada oferta en cuanto llega.',
+  restartReader: 'Reiniciarla',
 };

@@ -1,6 +1,10 @@
 export const reader = {
   title: 'Lectura de ofertas',
   states: {
+    unsupported: {
+      title: 'Evalúa una oferta en segundos',
+      detail: 'iOS no permite leer otras apps, así que escríbela tú.',
+    },
     off: { title: 'La lectura está desactivada', detail: 'Actívala para evaluar cada oferta' },
     disconnected: {
       title: 'La lectura se detuvo',
@@ -9,10 +13,6 @@ export const reader = {
     paused: { title: 'La lectura está en pausa', detail: 'Activa al menos una app' },
     locked: { title: 'La tarjeta flotante es Premium', detail: 'Tus ofertas se siguen leyendo y guardando' },
     on: { title: 'La lectura está activada', detail: 'Esperando tu primera oferta' },
-  },
-  unsupported: {
-    title: 'Evalúa una oferta en segundos',
-    detail: 'iOS no permite leer otras apps, así que escríbela tú.',
   },
   steps: {
     consent: 'Revisa qué lee Worthmile y acepta.',
@@ -24,6 +24,7 @@ export const reader = {
   openSettings: 'Abrir ajustes de accesibilidad',
   restrictedSettings:
     '¿El interruptor está gris? Abre la información de la app Worthmile, toca ⋮ y elige Permitir configuración restringida.',
+  seePremium: 'Ver Premium',
   showTestOverlay: 'Ver una tarjeta de prueba',
   overlayHint:
     'Arrastra la tarjeta hacia arriba o abajo para moverla. Se oculta a los 12 segundos o al tocarla.',
@@ -37,7 +38,7 @@ export const reader = {
     message:
       'Worthmile usa el servicio de accesibilidad de Android para leer la pantalla de las apps que elijas, incluso con Worthmile cerrada.',
     dataTitle: 'Guarda tres números',
-    dataDetail: 'Pago, distancia y tiempo. El resto se descarta.',
+    dataDetail: 'Pago, distancia y tiempo, con la app y la hora de llegada. El resto se descarta.',
     controlTitle: 'Nunca toca por ti',
     controlDetail: 'No puede aceptar, rechazar ni cambiar ajustes.',
     privacyTitle: 'Se queda en tu teléfono',

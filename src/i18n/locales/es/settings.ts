@@ -1,1 +1,35 @@
-export const settings = { title: 'Ajustes' };
+export const settings = {
+  title: 'Ajustes',
+  sections: { mileage: 'Millaje', display: 'Visualización', data: 'Tus datos' },
+  links: {
+    TrackingSettings: { title: 'Registro automático', detail: 'Velocidad de inicio y tiempo de parada' },
+    Vehicles: { title: 'Vehículos', detail: 'Tus autos y sus odómetros' },
+    DeductionRates: { title: 'Tarifas de deducción', detail: 'La tarifa de cada año fiscal' },
+    OfferSettings: { title: 'Metas de ofertas', detail: 'Mínimos y costo del auto' },
+    OfferReader: { title: 'Lectura de ofertas', detail: 'Activación, apps y tarjeta flotante' },
+    Privacy: { title: 'Privacidad', detail: 'Qué sale de tu teléfono e informes de fallas' },
+    Backup: { title: 'Exportar y restaurar', detail: 'Guarda una copia o cambia de teléfono' },
+    DeleteData: { title: 'Eliminar todos los datos', detail: 'Borra todo y empieza de nuevo' },
+  },
+  language: 'Idioma',
+  distanceUnit: 'Distancia',
+  kilometersHint: 'Las tarifas fiscales y el informe PDF siguen en millas.',
+  theme: 'Tema',
+  themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  privacy: {
+    headline: 'Tus registros se quedan en tu teléfono',
+    message:
+      'Worthmile no tiene cuentas ni anuncios, y tus datos no van a las copias en la nube. Solo esto sale de tu teléfono:',
+    addressTitle: 'El inicio y el final de un recorrido',
+    addressDetail:
+      'Se envían a nuestro servicio, con el idioma de la app, para obtener las direcciones. La ruta nunca se envía.',
+    billingTitle: 'Compras',
+    billingDetail: 'Las gestiona tu tienda de apps, que le indica a Worthmile si tienes Premium.',
+    flagTitle: 'Una consulta de acceso anticipado',
+    flagDetail: 'Worthmile descarga un archivo pequeño para ver si Premium es gratis. No envía tus datos.',
+    filesTitle: 'Archivos que compartes',
+    filesDetail: 'Un informe o una copia solo va adonde tú lo envíes.',
+    crashTitle: 'Permitir informes de fallas',
+    crashDetail: 'Esta versión no envía ninguno. Si otra lo hace, respetará este ajuste.',
+  },
+};

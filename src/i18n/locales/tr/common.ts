@@ -72,6 +72,8 @@ export const common = {
     loadFailed: 'Yüklenemedi',
     dataIsSafe: 'Hiçbir şey değişmedi veya silinmedi.',
     saveFailed: 'Kaydedilemedi. Biraz yer açıp tekrar dene.',
+    crashTitle: 'Bir sorun oluştu',
+    crashMessage: 'Kayıtların güvende. Tekrar dene veya Worthmile’ı kapatıp aç.',
     startupTitle: 'Verilerin açılamadı',
     startupMessage:
       'Hiçbir şey değişmedi veya silinmedi. Biraz yer aç, Worthmile’ın güncel olduğundan emin ol ve tekrar dene.',

@@ -9,6 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} uyarı daha',
   showMore_other: '{{count}} uyarı daha',
   showFewer: 'Daha az göster',
-  odometerBanner: { message: 'Mil kaydında henüz sayaç değeri yok.', action: 'Sayaç değeri ekle' },
-  readerBanner: { message: 'Her teklifin sonucunu geldiği anda gör.' },
+  odometerBanner: 'Mil kaydında henüz sayaç değeri yok.',
+  addReading: 'Sayaç değeri ekle',
+  readerBanner: 'Her teklifin sonucunu geldiği anda gör.',
+  restartReader: 'Yeniden başlat',
 };

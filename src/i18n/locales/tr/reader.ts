@@ -1,6 +1,10 @@
 export const reader = {
   title: 'Teklif okuma',
   states: {
+    unsupported: {
+      title: 'Teklifi saniyeler içinde tart',
+      detail: 'iOS başka uygulamaları okumaya izin vermez; rakamları sen gir.',
+    },
     off: { title: 'Teklif okuma kapalı', detail: 'Her teklifte sonucu görmek için aç' },
     disconnected: {
       title: 'Teklif okuma durdu',
@@ -9,10 +13,6 @@ export const reader = {
     paused: { title: 'Teklif okuma duraklatıldı', detail: 'En az bir uygulamayı aç' },
     locked: { title: 'Teklif kartı Premium gerektirir', detail: 'Tekliflerin yine de okunup kaydediliyor' },
     on: { title: 'Teklif okuma açık', detail: 'İlk teklifin bekleniyor' },
-  },
-  unsupported: {
-    title: 'Teklifi saniyeler içinde tart',
-    detail: 'iOS başka uygulamaları okumaya izin vermez; rakamları sen gir.',
   },
   steps: {
     consent: 'Worthmile’ın neleri okuduğunu incele ve onayla.',
@@ -24,6 +24,7 @@ export const reader = {
   openSettings: 'Erişilebilirlik ayarlarını aç',
   restrictedSettings:
     'Anahtar gri mi? Worthmile’ın Uygulama bilgisi sayfasında ⋮ simgesine dokun ve Kısıtlanmış ayarlara izin ver’i seç.',
+  seePremium: 'Premium’u gör',
   showTestOverlay: 'Deneme kartını göster',
   overlayHint: 'Kartı yukarı veya aşağı sürükleyerek taşı. 12 saniye sonra ya da dokununca kapanır.',
   platformsTitle: 'Okunacak uygulamalar',
@@ -36,7 +37,7 @@ export const reader = {
     message:
       'Worthmile, kapalıyken bile seçtiğin uygulamaların ekranını okumak için Android’in erişilebilirlik hizmetini kullanır.',
     dataTitle: 'Yalnızca üç rakamı saklar',
-    dataDetail: 'Ödeme, mesafe ve süre. Gerisi silinir.',
+    dataDetail: 'Ödeme, mesafe ve süre; bir de uygulama ve geliş saati. Gerisi silinir.',
     controlTitle: 'Senin yerine dokunmaz',
     controlDetail: 'Kabul edemez, reddedemez, ayar değiştiremez.',
     privacyTitle: 'Telefonunda kalır',

@@ -1,1 +1,35 @@
-export const settings = { title: 'Ayarlar' };
+export const settings = {
+  title: 'Ayarlar',
+  sections: { mileage: 'Mil kaydı', display: 'Görünüm', data: 'Verilerin' },
+  links: {
+    TrackingSettings: { title: 'Otomatik takip', detail: 'Başlama hızı ve durma süresi' },
+    Vehicles: { title: 'Araçlar', detail: 'Araçların ve sayaçları' },
+    DeductionRates: { title: 'Vergi indirimi oranları', detail: 'Her vergi yılının oranı' },
+    OfferSettings: { title: 'Teklif hedefleri', detail: 'En düşük kazanç ve araç masrafı' },
+    OfferReader: { title: 'Teklif okuma', detail: 'Kurulum, uygulamalar ve teklif kartı' },
+    Privacy: { title: 'Gizlilik', detail: 'Telefonundan çıkanlar ve hata raporları' },
+    Backup: { title: 'Yedekle ve geri yükle', detail: 'Yedek al veya yeni telefona taşı' },
+    DeleteData: { title: 'Bütün verileri sil', detail: 'Her şeyi silip baştan başla' },
+  },
+  language: 'Dil',
+  distanceUnit: 'Mesafe',
+  kilometersHint: 'Vergi oranları ve PDF raporu mil olarak kalır.',
+  theme: 'Tema',
+  themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  privacy: {
+    headline: 'Kayıtların telefonunda kalır',
+    message:
+      'Worthmile’da hesap ve reklam yok; verilerin bulut yedeklerine de girmez. Telefonundan yalnızca şunlar çıkar:',
+    addressTitle: 'Sürüşün başlangıç ve bitiş noktası',
+    addressDetail:
+      'Adresleri bulmak için uygulamanın diliyle birlikte servisimize gönderilir. Rota asla gönderilmez.',
+    billingTitle: 'Satın almalar',
+    billingDetail: 'Uygulama mağazan yürütür ve Premium olup olmadığını Worthmile’a bildirir.',
+    flagTitle: 'Erken erişim kontrolü',
+    flagDetail: 'Worthmile, Premium ücretsiz mi diye küçük bir dosya indirir. Verilerini göndermez.',
+    filesTitle: 'Paylaştığın dosyalar',
+    filesDetail: 'Rapor veya yedek yalnızca senin gönderdiğin yere gider.',
+    crashTitle: 'Hata raporlarına izin ver',
+    crashDetail: 'Bu sürüm rapor göndermez. Sonraki bir sürüm gönderirse bu ayara uyar.',
+  },
+};

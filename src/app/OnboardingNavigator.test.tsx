@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { selectCriteria } from '@/features/offers/offer-settings-slice';
+import { selectTrackingMode } from '@/features/tracking/tracking-slice';
+import { createFakeLocation } from '@dev/fakes/fake-location';
+import { createFakeNotifications } from '@dev/fakes/fake-notifications';
+import { launchApp, press, typeText } from '@tests/support/render-app';
+import { startRuntime } from '@tests/support/start-runtime';
+
+/** Starts on a phone that has not been asked for any permission, and skips to step `stepNumber`. */
+async function launchAtStep(stepNumber: number, overrides = {}) {
+  const location = createFakeLocation({ access: 'undetermined' });
+  const notifications = createFakeNotifications({ isGranted: false });
+  const app = await launchApp(await startRuntime({ location, notifications, ...overrides }));
+  await press('Get started');
+  for (let step = 2; step < stepNumber; step += 1) await press('Not now');
+  return app;
+}
+
+test("preselects the device's language", async () => {
+  await launchApp(await startRuntime({ getLanguageCodes: () => ['es'] }));
+
+  expect(screen.getByRole('radio', { name: 'Español' })).toBeChecked();
+});
+
+test('suggests a vehicle name in the chosen language', async () => {
+  await launchApp(await startRuntime());
+
+  await press('Türkçe', 'radio');
+  await press('Başla');
+
+  expect(screen.getByLabelText('Araç adı')).toHaveDisplayValue('Arabam');
+});
+
+test('saves the first vehicle with its odometer', async () => {
+  const { services } = await launchAtStep(2);
+
+  await typeText('Vehicle name', 'Prius');
+  await typeText('Odometer now', '45,210');
+  await press('Continue');
+
+  expect(services.database.getAllSync('SELECT name, miles FROM vehicles JOIN odometerReadings', [])).toEqual([
+    { name: 'Prius', miles: 45210 },
+  ]);
+});
+
+test('asks for location only after its explanation', async () => {
+  const { services } = await launchAtStep(3);
+  expect(services.location.prompts).toEqual([]);
+
+  await press('Allow location');
+
+  expect(services.location.prompts).toEqual(['foreground', 'background']);
+});
+
+test('starts in the chosen mode', async () => {
+  const { store } = await launchAtStep(3);
+
+  await press('Personal', 'radio');
+
+  expect(selectTrackingMode(store.getState())).toBe('personal');
+});
+
+test('resumes at the same step after a restart', async () => {
+  const { services } = await launchAtStep(4);
+  screen.unmount();
+
+  await launchApp(await startRuntime(services));
+
+  expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeVisible();
+});
+
+test('omits offer reading on iOS', async () => {
+  await launchAtStep(5, { offerReader: null });
+
+  expect(screen.getByRole('button', { name: 'Finish setup' })).toBeVisible();
+});
+
+test('saves the targets and ends on the Dashboard', async () => {
+  const { store } = await launchAtStep(6);
+
+  await typeText('Minimum per hour', '25');
+  await press('Finish setup');
+
+  expect(selectCriteria(store.getState()).minPerHourCents).toBe(2500);
+  expect(screen.getByLabelText('Profit: $0.00')).toBeVisible();
+});
+
+test('skipped location, notifications, offer reading and odometer become banners', async () => {
+  await launchAtStep(7);
+
+  expect(screen.getByRole('button', { name: '3 more notices' })).toBeVisible();
+});

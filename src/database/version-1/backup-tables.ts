@@ -1,0 +1,3 @@
+export const BACKUP_TABLES = `
+CREATE TABLE stagedSettings (json TEXT NOT NULL) STRICT;
+`;

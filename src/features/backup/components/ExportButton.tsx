@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useSave } from '@/hooks/use-save';
+import { useAppDispatch } from '@/store/hooks';
+import { exportBackup } from '../export-backup';
+import { useBusyTask } from '../hooks/use-busy-task';
+
+export function ExportButton({ label }: { label: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const save = useSave();
+  const [isBusy, runTask] = useBusyTask();
+  return (
+    <Button
+      icon="share-outline"
+      label={label}
+      isBusy={isBusy}
+      onPress={() => runTask(() => save(() => dispatch(exportBackup())))}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Drive } from '@/features/drives/drive';
+import { selectFormatter } from '@/store/preferences-slice';
+import type { AppThunk } from '@/store/types';
+import { getLocalDate } from '@/units/time';
+import { backupSettingsSchema, serializeBackup } from './backup-format';
+import { readRecords } from './backup-repository';
+import { recordExport } from './backup-slice';
+
+/** A backup has no tracker state, so a drive in progress is exported as finished, with its miles so far. */
+function finishRecordingDrive(drive: Drive, nowMs: number): Drive {
+  return drive.status === 'recording'
+    ? { ...drive, status: 'finished', endAtMs: drive.endAtMs ?? nowMs }
+    : drive;
+}
+
+/** Writes every record and setting to a JSON file and opens the share sheet. */
+export function exportBackup(nowMs: number = Date.now()): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database, files, sharing }) => {
+    const records = readRecords(database);
+    const json = serializeBackup({
+      exportedAtMs: nowMs,
+      settings: backupSettingsSchema.parse(getState()),
+      records: { ...records, drives: records.drives.map((drive) => finishRecordingDrive(drive, nowMs)) },
+    });
+    const today = getLocalDate(nowMs);
+    const uri = files.writeCacheFile(`Worthmile-backup-${today}.json`, json);
+    await sharing.shareFile(uri, 'application/json', selectFormatter(getState()).t('backup.export.title'));
+    dispatch(recordExport(today));
+  };
+}

@@ -1,0 +1,62 @@
+import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { parseBackup } from './parse-backup';
+import { readBackupFile } from './read-backup-file';
+
+let text: string;
+
+beforeEach(async () => {
+  text = await exportText(await startRuntimeWithHistory());
+});
+
+function parseEdited(editJson) {
+  const json = JSON.parse(text);
+  editJson(json);
+  return parseBackup(JSON.stringify(json));
+}
+
+function setFirstCell({ columns, rows }, column, value) {
+  rows[0][columns.indexOf(column)] = value;
+}
+
+test('reads a file that an editor saved with indentation, CRLF and a byte order mark', () => {
+  const editedText = `\ufeff${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`;
+
+  expect(parseBackup(editedText)).toEqual({ ...parseBackup(text), exportedAtMs: Date.now() });
+});
+
+test.each(['', 'date,miles', '[]', 'null', '{"version":1}'])('reports %j as foreign', (foreignText) => {
+  expect(parseBackup(foreignText)).toEqual({ cause: 'foreign' });
+});
+
+test('reports a truncated file', () => {
+  expect(parseBackup(text.slice(0, -20))).toEqual({ cause: 'truncated' });
+});
+
+test('reports a newer version', () => {
+  expect(parseEdited((json) => (json.version = 2))).toEqual({ cause: 'newerVersion' });
+});
+
+test.each([
+  ['drives.0.distanceMiles', ({ tables }) => setFirstCell(tables.drives, 'distanceMiles', -1)],
+  ['expenses.0.amountCents', ({ tables }) => setFirstCell(tables.expenses, 'amountCents', '12,50')],
+  ['drives.0.vehicleId', ({ tables }) => setFirstCell(tables.drives, 'vehicleId', 'unknown')],
+  ['vehicles.isDefault', ({ tables }) => setFirstCell(tables.vehicles, 'isDefault', false)],
+  ['offers.id', ({ tables }) => tables.offers.rows.push(tables.offers.rows[0])],
+  ['earnings', ({ tables }) => delete tables.earnings],
+  ['settings.preferences.language', ({ settings }) => (settings.preferences.language = 'xx')],
+])('names the invalid value %s', (path, editJson) => {
+  expect(parseEdited(editJson)).toEqual({ cause: 'damaged', path });
+});
+
+test('rejects an oversized file without reading it', async () => {
+  const readText = jest.fn();
+
+  expect(await readBackupFile({ sizeBytes: 500_000_000, readText })).toEqual({ cause: 'oversized' });
+  expect(readText).not.toHaveBeenCalled();
+});
+
+test('reports a file that cannot be read', async () => {
+  const file = { sizeBytes: 10, readText: () => Promise.reject(new Error('Permission denied')) };
+
+  expect(await readBackupFile(file)).toEqual({ cause: 'unreadable' });
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { addExpense } from '@tests/support/records';
+import { answerDialog, press, renderApp } from '@tests/support/render-app';
+import { startReaderRuntime } from '@tests/support/start-runtime';
+import { readRecords } from '../backup-repository';
+
+async function pickBackup(text: string) {
+  const app = await renderApp();
+  app.services.files.setPickedFile(text);
+  await press('Settings');
+  await press(/Export and restore/);
+  await press('Choose a backup file');
+  return app;
+}
+
+test('shows what a backup holds before restoring it', async () => {
+  const { services } = await pickBackup(await exportText(await startRuntimeWithHistory()));
+
+  expect(services.dialogs.openDialog.get()?.message).toContain(
+    'Offers: 4\nEarnings: 2\nExpenses: 2\nDrives: 3',
+  );
+});
+
+test.each([
+  [true, 3],
+  [false, 0],
+])('answering %s to the question leaves %d drives', async (isConfirmed, driveCount) => {
+  const app = await pickBackup(await exportText(await startRuntimeWithHistory()));
+
+  await answerDialog(app, isConfirmed);
+
+  expect(readRecords(app.services.database).drives).toHaveLength(driveCount);
+});
+
+test('names the cause when a file is not a backup', async () => {
+  await pickBackup('date,miles');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/This file isn’t a Worthmile backup/);
+});
+
+test('the reminder leads to an export', async () => {
+  const app = await startReaderRuntime();
+  addExpense(app.services.database, { spentAtMs: new Date(2026, 10, 1).getTime() });
+  addExpense(app.services.database, {});
+  await renderApp(app);
+  await press('1 more notice');
+
+  await press(/Over 30 days of records/);
+  await press('Export a backup');
+
+  expect(app.services.sharing.sharedFiles).toMatchObject([
+    { uri: 'file:///cache/Worthmile-backup-2027-01-10.json' },
+  ]);
+});

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { addEarning } from '@tests/support/records';
+import { press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
+import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
+
+async function renderWithEarning(earnedAtMs: number) {
+  const app = await startRuntime();
+  addEarning(app.services.database, { earnedAtMs, amountCents: 5000 });
+  await renderApp(app);
+}
+
+test('switches from today to this week', async () => {
+  await renderWithEarning(new Date(2027, 0, 4).getTime());
+  expect(screen.getByLabelText('Earnings: $0.00')).toBeVisible();
+
+  await press('This week', 'radio');
+
+  expect(screen.getByLabelText('Earnings: $50.00')).toBeVisible();
+});
+
+test('starts from zero when the date changes', async () => {
+  await renderWithEarning(Date.now());
+  expect(screen.getByLabelText('Profit: $50.00')).toBeVisible();
+
+  jest.setSystemTime(new Date(2027, 0, 11, 6));
+  await resumeApp();
+
+  expect(screen.getByLabelText('Profit: $0.00')).toBeVisible();
+});
+
+test('shows the last five offers as a background task records them', async () => {
+  const app = await renderApp(await startReaderRuntime());
+
+  for (const dollars of [1, 2, 3, 4, 5, 6])
+    await runAndSettle(() => sendReading(app, { payoutCents: dollars * 100 }));
+
+  expect(screen.getAllByText(/· DoorDash$/).map((element) => element.props.children.slice(0, 2))).toEqual([
+    '$6',
+    '$5',
+    '$4',
+    '$3',
+    '$2',
+  ]);
+});
+
+test('shows one banner until the driver asks for the rest', async () => {
+  await renderApp();
+  expect(screen.queryByText('Add a reading')).toBeNull();
+
+  await press('1 more notice');
+
+  expect(screen.getByText('Add a reading')).toBeVisible();
+});
+
+test('a dismissed set-up banner stays away after a restart', async () => {
+  const { services } = await renderApp();
+  await press('Dismiss');
+  screen.unmount();
+
+  await renderApp(await startRuntime(services));
+
+  expect(screen.queryByText('Set up offer reading')).toBeNull();
+});

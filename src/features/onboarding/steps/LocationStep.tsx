@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import { requestLocationPermission } from '@/features/tracking/permission-requests';
+import { setTrackingMode } from '@/features/tracking/tracking-commands';
+import { selectTrackingMode, TRACKING_MODES } from '@/features/tracking/tracking-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { StepLayout, type StepProps } from '../components/StepLayout';
+
+const MODE_ICONS = { work: 'briefcase-outline', personal: 'person-outline', off: 'pause-outline' } as const;
+
+export function LocationStep({ onDone }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <StepLayout
+      illustration="navigate-outline"
+      headline={t('onboarding.location.headline')}
+      message={t('onboarding.location.message')}
+      points={TRACKING_MODES.map((mode) => ({
+        icon: MODE_ICONS[mode],
+        title: t(`modes.${mode}`),
+        detail: t(`onboarding.location.${mode}`),
+      }))}
+      actionLabel={t('onboarding.location.allow')}
+      onAction={() => dispatch(requestLocationPermission()).finally(onDone)}
+      onSkip={onDone}
+    >
+      <SegmentedField
+        label={t('onboarding.location.startIn')}
+        hint={t('onboarding.location.startInHint')}
+        options={TRACKING_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        value={useAppSelector(selectTrackingMode)}
+        onChange={(mode) => dispatch(setTrackingMode(mode))}
+      />
+    </StepLayout>
+  );
+}

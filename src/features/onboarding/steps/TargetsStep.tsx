@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CriteriaFields } from '@/features/offers/components/CriteriaFields';
+import { useCriteriaForm } from '@/features/offers/hooks/use-criteria-form';
+import { StepLayout, type StepProps } from '../components/StepLayout';
+
+export function TargetsStep({ onDone }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, saveCriteria } = useCriteriaForm();
+  return (
+    <StepLayout
+      illustration="options-outline"
+      headline={t('onboarding.targets.headline')}
+      message={t('onboarding.targets.message')}
+      actionLabel={t('onboarding.targets.finish')}
+      onAction={() => saveCriteria(onDone)}
+      onSkip={onDone}
+    >
+      <CriteriaFields control={control} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Database } from '@/database/database';
+import { createBlankDrive, type Drive } from '@/features/drives/drive';
+import { saveDrive } from '@/features/drives/drive-repository';
+import type { Earning } from '@/features/earnings/earning';
+import { saveEarning } from '@/features/earnings/earning-repository';
+import type { Expense } from '@/features/expenses/expense';
+import { saveExpense } from '@/features/expenses/expense-repository';
+import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
+import { getLocalDate } from '@/units/time';
+import { buildEarning, buildExpense } from './money-records';
+
+export function addEarning(database: Database, { earnedAtMs = Date.now(), ...fields }: Partial<Earning>) {
+  saveEarning(
+    database,
+    buildEarning({
+      id: crypto.randomUUID(),
+      localDate: getLocalDate(earnedAtMs),
+      earnedAtMs,
+      tipsCents: 0,
+      ...fields,
+    }),
+  );
+}
+
+export function addExpense(database: Database, { spentAtMs = Date.now(), ...fields }: Partial<Expense>) {
+  saveExpense(
+    database,
+    buildExpense({ id: crypto.randomUUID(), localDate: getLocalDate(spentAtMs), spentAtMs, ...fields }),
+  );
+}
+
+export function addDrive(
+  database: Database,
+  { startAtMs = Date.now() - 600_000, ...fields }: Partial<Drive>,
+) {
+  saveDrive(database, {
+    ...createBlankDrive(crypto.randomUUID(), getDefaultVehicle(database).id, startAtMs),
+    category: 'trip',
+    ...fields,
+  });
+}
