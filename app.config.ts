@@ -9,6 +9,24 @@ const INTER_FONTS = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBo
   }),
 );
 
+/** The reasons that iOS shows in its location prompts. Android's prompts have no app text. */
+const LOCATION_PROMPTS = {
+  en: {
+    whenInUse: 'Worthmile uses your location to measure your drives for your mileage log.',
+    always: 'Allow “Always” so Worthmile records every drive, even when the app is closed.',
+  },
+  es: {
+    whenInUse: 'Worthmile usa tu ubicación para medir tus recorridos y llevar tu registro de millas.',
+    always: 'Permite “Siempre” para que Worthmile registre cada recorrido, incluso con la app cerrada.',
+  },
+  tr: {
+    whenInUse: 'Worthmile, mil kaydın için sürüşlerini ölçerken konumunu kullanır.',
+    always: 'Worthmile’ın uygulama kapalıyken de her sürüşü kaydetmesi için “Her Zaman” izni ver.',
+  },
+};
+
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
 const config: ExpoConfig = {
   name: 'Worthmile',
   slug: 'worthmile',
@@ -30,9 +48,22 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Notifications are local, so the push messaging that expo-notifications links is unused.
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   ios: { bundleIdentifier: APPLICATION_ID },
+  locales: Object.fromEntries(
+    Object.entries(LOCATION_PROMPTS).map(([language, { whenInUse, always }]) => [
+      language,
+      {
+        ios: {
+          NSLocationWhenInUseUsageDescription: whenInUse,
+          NSLocationAlwaysAndWhenInUseUsageDescription: always,
+        },
+      },
+    ]),
+  ),
   plugins: [
     [
       'expo-font',
@@ -42,6 +73,19 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'es', 'tr'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PROMPTS.en.whenInUse,
+        locationAlwaysAndWhenInUsePermission: LOCATION_PROMPTS.en.always,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#2563EB' }],
     [
       'expo-splash-screen',
       {

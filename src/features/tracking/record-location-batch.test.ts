@@ -1,0 +1,202 @@
+import fc from 'fast-check';
+import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
+import { splitIntoBatches } from '@dev/samples/simulated-car';
+import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
+import {
+  advanceClockTo,
+  countTrackPoints,
+  createCar,
+  listDrives,
+  listMiles,
+  moveNorth,
+  sendFixes,
+} from '@tests/support/tracking-steps';
+import { trackingApi } from './tracking-api';
+import {
+  checkDriveTimeout,
+  handleAppResume,
+  setTrackingMode,
+  setWorkCategory,
+  startManualDrive,
+  stopActiveDrive,
+} from './tracking-commands';
+
+const START_MS = new Date(2027, 0, 10, 12).getTime();
+
+const legArbitrary = fc.record({
+  miles: fc.integer({ min: 1, max: 15 }).map((tenths) => tenths / 10),
+  speedMph: fc.constantFrom(8, 25, 60),
+  parkedMinutes: fc.constantFrom(0.5, 3, 6, 40),
+  isReported: fc.boolean(),
+  spikeM: fc.constantFrom(0, 150, 3000),
+});
+
+function createLegFixes(car, { miles, speedMph, parkedMinutes, isReported, spikeM }) {
+  const drivingFixes = car
+    .drive(miles, speedMph)
+    .map((fix, index) => (index === 3 ? moveNorth(fix, spikeM) : fix));
+  return [...(isReported ? drivingFixes : []), ...car.park(parkedMinutes).slice(0, 75)];
+}
+
+function startApp() {
+  jest.setSystemTime(START_MS);
+  return startRuntime({ geocoder: null });
+}
+
+const listComparableDrives = (app: TestRuntime) =>
+  listDrives(app).map(({ id, vehicleId, ...drive }) => drive);
+
+test('gives the same drives for any batch size, with a process death after every batch', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(legArbitrary, { maxLength: 4 }),
+      fc.integer({ min: 3, max: 40 }),
+      async (legs, size) => {
+        const uninterruptedApp = await startApp();
+        const car = createCar();
+        const fixes = legs.flatMap((leg) => createLegFixes(car, leg));
+        await sendFixes(uninterruptedApp, fixes, 10_000);
+
+        let app = await startApp();
+        for (const batch of splitIntoBatches(fixes, size)) {
+          await sendFixes(app, batch, size);
+          app = await startRuntime(app.services);
+        }
+
+        expect(listComparableDrives(app)).toEqual(listComparableDrives(uninterruptedApp));
+      },
+    ),
+    { seed: 1, numRuns: 15 },
+  );
+});
+
+test('leaves only finished, ordered drives within the driven distance after any commands', async () => {
+  const commandArbitrary = fc.constantFrom(
+    startManualDrive(),
+    stopActiveDrive(),
+    checkDriveTimeout(),
+    setWorkCategory('pickup'),
+    setWorkCategory('trip'),
+    setTrackingMode('personal'),
+    setTrackingMode('work'),
+    setTrackingMode('off'),
+  );
+  const stepArbitrary = fc.tuple(legArbitrary, fc.array(commandArbitrary, { maxLength: 3 }), fc.nat(40));
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 6 }), async (steps) => {
+      const app = await startApp();
+      const car = createCar();
+      for (const [leg, commands, fixIndex] of steps) {
+        const fixes = createLegFixes(car, { ...leg, spikeM: 0 });
+        await sendFixes(app, fixes.slice(0, fixIndex), 100);
+        if (!leg.isReported) advanceClockTo(car.getFix().timestampMs);
+        for (const command of commands) await app.runtime.runTask(command);
+        await sendFixes(app, fixes.slice(fixIndex), 100);
+      }
+      await app.runtime.runTask(stopActiveDrive());
+
+      const drives = listDrives(app);
+      const drivenMiles = steps.reduce((total, [leg]) => total + leg.miles, 0);
+      expect(
+        drives.filter(({ status, startAtMs, endAtMs }) => status !== 'finished' || endAtMs! <= startAtMs),
+      ).toEqual([]);
+      expect(drives.reduce((total, drive) => total + drive.distanceMiles, 0)).toBeLessThan(
+        drivenMiles + 0.001,
+      );
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('rolls a failed batch back, and bridges it with the next', async () => {
+  const app = await startApp();
+  const car = createCar();
+  await sendFixes(app, car.drive(1));
+  const { database } = app.services;
+  database.execSync(
+    "CREATE TRIGGER fail BEFORE UPDATE ON trackerState BEGIN SELECT RAISE(FAIL, 'disk full'); END",
+  );
+  await expect(sendFixes(app, car.drive(0.25))).rejects.toThrow('disk full');
+  database.execSync('DROP TRIGGER fail');
+
+  await sendFixes(app, [...car.drive(1), ...car.park(6)]);
+
+  expect(listMiles(app)).toEqual([2.25]);
+});
+
+test('keeps its stored state the same size in the sixth hour of a drive', async () => {
+  const app = await startApp();
+  const car = createCar();
+
+  await sendFixes(app, car.drive(170), 1000);
+
+  expect(
+    app.services.database.getFirstSync<{ json: string }>('SELECT json FROM trackerState', [])!.json.length,
+  ).toBeLessThan(2000);
+});
+
+test('leaves the record cache untouched by a batch that changes nothing visible', async () => {
+  const app = await startApp();
+  const car = createCar();
+  await sendFixes(app, [...car.drive(1), ...car.park(1)]);
+  await app.store.dispatch(trackingApi.endpoints.getTrackingSnapshot.initiate());
+  const cacheBefore = app.store.getState().records;
+
+  await sendFixes(app, car.park(2));
+
+  expect(app.store.getState().records).toBe(cacheBefore);
+});
+
+test('does not wait for an address lookup', async () => {
+  const app = await startRuntime();
+  jest.spyOn(app.services.geocoder!, 'reverse').mockReturnValue(new Promise(() => {}));
+  const car = createCar();
+
+  await sendFixes(app, [...car.drive(1), ...car.park(6)]);
+
+  expect(listMiles(app)).toEqual([1]);
+});
+
+describe('after the clock has ended a drive that delayed fixes continue', () => {
+  async function timeOutDrive() {
+    const app = await startApp();
+    const car = createCar();
+    await sendFixes(app, car.drive(2));
+    const delayedFixes = [...car.drive(5), ...car.park(6)];
+    advanceClockTo(car.getFix().timestampMs);
+    await app.runtime.runTask(checkDriveTimeout());
+    return { app, delayedFixes, drive: getDrive(app.services.database, listDrives(app)[0]!.id)! };
+  }
+
+  test('keeps the edits that the driver has made', async () => {
+    const { app, delayedFixes, drive } = await timeOutDrive();
+    saveDrive(app.services.database, { ...drive, status: 'edited', distanceMiles: 2.5 });
+
+    await sendFixes(app, delayedFixes);
+
+    expect(listMiles(app)).toEqual([2.5, 5]);
+  });
+
+  test('does not bring back a drive that the driver has deleted', async () => {
+    const { app, delayedFixes, drive } = await timeOutDrive();
+    deleteDrive(app.services.database, drive.id);
+
+    await sendFixes(app, delayedFixes);
+
+    expect(listMiles(app)).toEqual([5]);
+  });
+});
+
+test.each([
+  [29, 26],
+  [31, 0],
+])('after %d days keeps %d points and the distance', async (dayCount, expectedPointCount) => {
+  const app = await startApp();
+  const car = createCar();
+  await sendFixes(app, [...car.drive(1), ...car.park(6)]);
+  advanceClockTo(START_MS + dayCount * 86_400_000);
+
+  await app.runtime.runTask(handleAppResume());
+
+  expect([countTrackPoints(app), listMiles(app)]).toEqual([expectedPointCount, [1]]);
+});

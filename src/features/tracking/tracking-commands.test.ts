@@ -1,0 +1,300 @@
+import { updatePreferences } from '@/store/preferences-slice';
+import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
+import {
+  advanceClockTo,
+  createCar,
+  listDrives,
+  listMiles,
+  listStatuses,
+  sendFixes,
+} from '@tests/support/tracking-steps';
+import {
+  applyTrackingSettings,
+  changeTrackingSettings,
+  handleNotificationAction,
+  resumeTracking,
+  setTrackingMode,
+  setWorkCategory,
+  startManualDrive,
+  stopActiveDrive,
+  stopAllTracking,
+} from './tracking-commands';
+import { selectTrackingSettings } from './tracking-slice';
+
+let app: TestRuntime;
+let car: ReturnType<typeof createCar>;
+
+const runTask = (task) => app.runtime.runTask(task);
+const listParts = () =>
+  listDrives(app).map(({ category, distanceMiles }) => [category, Number(distanceMiles.toFixed(2))]);
+
+beforeEach(async () => {
+  app = await startRuntime({ geocoder: null });
+  car = createCar();
+  await runTask(applyTrackingSettings());
+});
+
+describe('modes', () => {
+  test('keeps the mode and category after a restart', async () => {
+    await runTask(setWorkCategory('trip'));
+    await runTask(setTrackingMode('personal'));
+
+    const { store } = await startRuntime(app.services);
+
+    expect(selectTrackingSettings(store.getState())).toMatchObject({
+      mode: 'personal',
+      workCategory: 'trip',
+    });
+  });
+
+  test('stops location updates on Off', async () => {
+    await runTask(setTrackingMode('off'));
+
+    expect(app.services.location.updates.get()).toBeNull();
+  });
+
+  test('ends with updates stopped when Off follows Work at once', async () => {
+    await Promise.all([runTask(setTrackingMode('work')), runTask(setTrackingMode('off'))]);
+
+    expect(app.services.location.updates.get()).toBeNull();
+  });
+
+  test('counts no distance covered while Off, even if its fixes arrive later', async () => {
+    await sendFixes(app, car.drive(1));
+    await runTask(setTrackingMode('off'));
+    const fixesWhileOff = [...car.drive(3), ...car.park(1)];
+    advanceClockTo(car.getFix().timestampMs);
+    await runTask(setTrackingMode('work'));
+
+    await sendFixes(app, [...fixesWhileOff, ...car.drive(2), ...car.park(6)]);
+
+    expect(listMiles(app)).toEqual([1, 2]);
+  });
+
+  test('splits the drive where the mode changes', async () => {
+    await sendFixes(app, car.drive(1));
+
+    await runTask(setTrackingMode('personal'));
+    await sendFixes(app, [...car.drive(2), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['otherBusiness', 1],
+      ['personal', 2],
+    ]);
+  });
+
+  test('keeps personal miles personal when the mode changes before the drive is confirmed', async () => {
+    await runTask(setTrackingMode('personal'));
+    await sendFixes(app, car.drive(0.25));
+
+    await runTask(setTrackingMode('work'));
+    await sendFixes(app, [...car.drive(2), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['personal', 0.25],
+      ['otherBusiness', 2],
+    ]);
+  });
+
+  test('counts no distance covered without permission', async () => {
+    const { status } = app.services.location;
+    await sendFixes(app, car.drive(1));
+    status.set({ ...status.get(), access: 'denied' });
+    await runTask(applyTrackingSettings());
+    car.drive(2);
+
+    await sendFixes(app, car.park(6));
+
+    expect(listMiles(app)).toEqual([1]);
+  });
+});
+
+describe('categories', () => {
+  test('holds the category across stops', async () => {
+    await runTask(setWorkCategory('pickup'));
+
+    await sendFixes(app, [...car.drive(1), ...car.park(6), ...car.drive(2), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['pickup', 1],
+      ['pickup', 2],
+    ]);
+  });
+
+  test('exempts a split part from the minimum distance', async () => {
+    await sendFixes(app, car.drive(1));
+
+    await runTask(setWorkCategory('trip'));
+    await sendFixes(app, [...car.drive(0.05), ...car.park(6)]);
+
+    expect(listMiles(app)).toEqual([1, 0.05]);
+  });
+
+  test('leaves no empty drive when the category changes after parking', async () => {
+    await sendFixes(app, [...car.drive(1), ...car.park(1)]);
+
+    await runTask(setWorkCategory('pickup'));
+    await runTask(setWorkCategory('trip'));
+    await sendFixes(app, car.park(6));
+
+    expect(listParts()).toEqual([['otherBusiness', 1]]);
+  });
+
+  test('splits once for a notification tap that is reported twice', async () => {
+    await sendFixes(app, car.drive(1));
+    await runTask(handleNotificationAction('trip'));
+    await sendFixes(app, car.drive(1));
+
+    await runTask(handleNotificationAction('trip'));
+    await sendFixes(app, [...car.drive(1), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['otherBusiness', 1],
+      ['trip', 2],
+    ]);
+  });
+
+  test('does not restart location updates from a notification tap', async () => {
+    const startUpdates = jest.spyOn(app.services.location, 'startUpdates');
+
+    await runTask(handleNotificationAction('trip'));
+
+    expect(startUpdates).not.toHaveBeenCalled();
+  });
+
+  test('posts the notification again after a tap on its body', async () => {
+    await runTask(changeTrackingSettings({ workCategory: 'pickup' }));
+    app.store.dispatch(updatePreferences({ language: 'es' }));
+    app.services.notifications.ongoing.set(null);
+
+    await runTask(handleNotificationAction('default'));
+
+    expect(app.services.notifications.ongoing.get()?.title).toBe('Modo Trabajo · Recogida');
+  });
+
+  test.each(['personal', 'off'] as const)('dismisses the notification in %s mode', async (mode) => {
+    await runTask(setTrackingMode(mode));
+
+    expect(app.services.notifications.ongoing.get()).toBeNull();
+  });
+});
+
+describe('manual drives', () => {
+  test('ignores the stop delay', async () => {
+    await runTask(startManualDrive());
+
+    await sendFixes(app, [...car.drive(1), ...car.park(119), ...car.drive(1)], 500);
+    await runTask(stopActiveDrive());
+
+    expect(listDrives(app)).toMatchObject([
+      { origin: 'manual', status: 'finished', distanceMiles: expect.closeTo(2) },
+    ]);
+  });
+
+  test('ends after 2 hours parked', async () => {
+    await runTask(startManualDrive());
+
+    await sendFixes(app, [...car.drive(1), ...car.park(121)], 500);
+
+    expect(listStatuses(app)).toEqual(['finished']);
+  });
+
+  test('makes one drive from a double tap on Start', async () => {
+    await Promise.all([runTask(startManualDrive()), runTask(startManualDrive())]);
+
+    expect(listStatuses(app)).toEqual(['recording']);
+  });
+
+  test('includes the movement from before Start', async () => {
+    await sendFixes(app, car.drive(0.25));
+
+    await runTask(startManualDrive());
+
+    expect(listMiles(app)).toEqual([0.25]);
+  });
+
+  test('continues as a new drive after a gap that is too long to bridge', async () => {
+    await runTask(startManualDrive());
+    await sendFixes(app, car.drive(1));
+    car.drive(20);
+
+    await sendFixes(app, car.park(10));
+
+    expect(listStatuses(app)).toEqual(['finished', 'recording']);
+  });
+});
+
+describe('with auto-tracking off', () => {
+  beforeEach(() => runTask(changeTrackingSettings({ isAutoTrackingEnabled: false })));
+
+  test('records only between Start and Stop', async () => {
+    await sendFixes(app, [...car.drive(1), ...car.park(1)]);
+    await runTask(startManualDrive());
+    await sendFixes(app, [...car.park(1), ...car.drive(2)]);
+    await runTask(stopActiveDrive());
+    await sendFixes(app, car.drive(3));
+
+    expect(listMiles(app)).toEqual([2]);
+  });
+
+  test('starts updates for a manual drive', async () => {
+    await runTask(startManualDrive());
+
+    expect(app.services.location.updates.get()).not.toBeNull();
+  });
+
+  test('stops updates when a manual drive ends by itself', async () => {
+    await runTask(startManualDrive());
+
+    await sendFixes(app, [...car.drive(1), ...car.park(121)], 500);
+
+    expect(app.services.location.updates.get()).toBeNull();
+  });
+});
+
+describe('stopAllTracking', () => {
+  test('finishes the active drive and stops the device', async () => {
+    await sendFixes(app, car.drive(1));
+
+    await runTask(stopAllTracking());
+
+    const { location, notifications } = app.services;
+    expect([listStatuses(app), location.updates.get(), notifications.ongoing.get()]).toEqual([
+      ['finished'],
+      null,
+      null,
+    ]);
+  });
+
+  test('lets no batch write until tracking is resumed', async () => {
+    await runTask(stopAllTracking());
+    const runSync = jest.spyOn(app.services.database, 'runSync');
+
+    await runTask(applyTrackingSettings());
+    await sendFixes(app, car.drive(2));
+
+    expect(runSync).not.toHaveBeenCalled();
+  });
+
+  test('ignores fixes from before tracking was resumed, also after all data was deleted', async () => {
+    await runTask(stopAllTracking());
+    app.services.database.execSync('DELETE FROM trackerState');
+    const earlierFixes = [...car.drive(3), ...car.park(1)];
+    advanceClockTo(car.getFix().timestampMs);
+    await runTask(resumeTracking());
+
+    await sendFixes(app, [...earlierFixes, ...car.drive(1), ...car.park(6)]);
+
+    expect(listMiles(app)).toEqual([1]);
+  });
+
+  test('finishes a restored drive that was recording when it was backed up', async () => {
+    await sendFixes(app, car.drive(1));
+    await runTask(stopAllTracking());
+    app.services.database.execSync("UPDATE drives SET status = 'recording', endAtMs = NULL");
+
+    await runTask(resumeTracking());
+
+    expect(listStatuses(app)).toEqual(['finished']);
+  });
+});
