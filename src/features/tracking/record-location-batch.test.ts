@@ -108,6 +108,35 @@ test('leaves only finished, ordered drives within the driven distance after any 
   );
 });
 
+test('stores only finite, nonnegative distances from erratic fixes', async () => {
+  const stepArbitrary = fc.record({
+    elapsedSeconds: fc.constantFrom(-10, 0, 1, 5, 5, 5, 30, 400, 2000),
+    stepM: fc.constantFrom(0, 10, 80, 80, -80, 500, 5000, -5000, 1e6),
+    accuracyM: fc.constantFrom(null, -1, 5, 5, 45, 500, NaN),
+    speedMps: fc.constantFrom(null, -1, 0, 1, 15, 15, 500, NaN),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 60, maxLength: 120 }),
+      fc.boolean(),
+      async (steps, isManual) => {
+        const app = await startApp();
+        if (isManual) await app.runtime.runTask(startManualDrive());
+        let fix = createCar().getFix();
+        const fixes = steps.map(({ elapsedSeconds, stepM, ...fields }) => {
+          fix = { ...moveNorth(fix, stepM), ...fields, timestampMs: fix.timestampMs + elapsedSeconds * 1000 };
+          return fix;
+        });
+
+        await sendFixes(app, fixes);
+
+        expect(listMiles(app).filter((miles) => !(miles >= 0 && miles < Infinity))).toEqual([]);
+      },
+    ),
+    { seed: 1, numRuns: 30 },
+  );
+});
+
 test('rolls a failed batch back, and bridges it with the next', async () => {
   const app = await startApp();
   const car = createCar();

@@ -11,6 +11,7 @@ import {
 import {
   applyTrackingSettings,
   changeTrackingSettings,
+  handleAppResume,
   handleNotificationAction,
   resumeTracking,
   setTrackingMode,
@@ -92,6 +93,37 @@ describe('modes', () => {
 
     expect(listParts()).toEqual([
       ['personal', 0.25],
+      ['otherBusiness', 2],
+    ]);
+  });
+
+  test('gives delayed fixes the mode under which they were taken', async () => {
+    await runTask(setTrackingMode('personal'));
+    await sendFixes(app, car.drive(1));
+    const delayedFixes = car.drive(4);
+    advanceClockTo(car.getFix().timestampMs);
+    await runTask(handleAppResume());
+    await runTask(setTrackingMode('work'));
+
+    await sendFixes(app, [...delayedFixes, ...car.drive(2), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['personal', 5],
+      ['otherBusiness', 2],
+    ]);
+  });
+
+  test('gives a gap the mode that held for most of it', async () => {
+    await runTask(setTrackingMode('personal'));
+    await sendFixes(app, car.park(1));
+    car.drive(5);
+    advanceClockTo(car.getFix().timestampMs);
+    await runTask(setTrackingMode('work'));
+
+    await sendFixes(app, [...car.park(1), ...car.drive(2), ...car.park(6)]);
+
+    expect(listParts()).toEqual([
+      ['personal', 5],
       ['otherBusiness', 2],
     ]);
   });

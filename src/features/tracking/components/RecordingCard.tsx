@@ -1,28 +1,47 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row, SpacedRow } from '@/components/ui/Stack';
+import { computeDeduction } from '@/features/deduction/compute-deduction';
+import { selectCustomRates } from '@/features/deduction/deduction-slice';
 import type { Drive } from '@/features/drives/drive';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useNowMs } from '@/hooks/use-now';
+import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MS_PER_MINUTE } from '@/units/time';
 import { useCategoryChoice } from '../hooks/use-category-choice';
-import { useDriveProgress } from '../hooks/use-drive-progress';
 import { useTrackingStatus } from '../hooks/use-tracking-status';
 import type { TrackingStatus } from '../tracking-status';
 import { StopButton } from './DriveButtons';
 import { STATUS_APPEARANCE } from './status-appearance';
 
+function DriveProgress({ drive: { localDate, category, distanceMiles } }: { drive: Drive }): ReactNode {
+  const { t, formatDistance, formatMoney } = useFormatter();
+  const customRates = useAppSelector(selectCustomRates);
+  const { totalCents } = computeDeduction([{ localDate, category, miles: distanceMiles }], customRates);
+  return (
+    <View style={styles.progress}>
+      <AppText variant="metric" isTabular>
+        {formatDistance(distanceMiles)}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {category === 'personal'
+          ? t('modes.personal')
+          : t('tracking.deduction', { amount: formatMoney(totalCents) })}
+      </AppText>
+    </View>
+  );
+}
+
 function ActiveDriveCard({ drive, status }: { drive: Drive; status: TrackingStatus }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const categoryChoice = useCategoryChoice();
-  const { distance, value } = useDriveProgress(drive);
   const minutes = Math.max(0, Math.floor((useNowMs() - drive.startAtMs) / MS_PER_MINUTE));
   const { tone } = STATUS_APPEARANCE[status];
 
@@ -36,14 +55,7 @@ function ActiveDriveCard({ drive, status }: { drive: Drive; status: TrackingStat
               {`${t(`tracking.statusTitles.${status}`)} · ${t('units.minutes', { minutes })}`}
             </AppText>
           </Row>
-          <View style={styles.progress}>
-            <AppText variant="metric" isTabular>
-              {distance}
-            </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {value}
-            </AppText>
-          </View>
+          <DriveProgress drive={drive} />
         </View>
         <StopButton />
       </SpacedRow>

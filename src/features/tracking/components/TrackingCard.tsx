@@ -7,11 +7,10 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconTile } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row, SpacedRow } from '@/components/ui/Stack';
-import type { Drive } from '@/features/drives/drive';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
 import { useCategoryChoice } from '../hooks/use-category-choice';
-import { useDriveProgress } from '../hooks/use-drive-progress';
 import { useTrackingDispatch } from '../hooks/use-tracking-dispatch';
 import { useTrackingStatus } from '../hooks/use-tracking-status';
 import { setTrackingMode } from '../tracking-commands';
@@ -32,13 +31,32 @@ function ModeControl(): ReactNode {
   );
 }
 
-function DriveProgress({ drive }: { drive: Drive }): ReactNode {
-  const { distance, value } = useDriveProgress(drive);
-  return `${distance} · ${value}`;
+function StatusText({ status, activeDrive }: ReturnType<typeof useTrackingStatus>): ReactNode {
+  const { t, formatDistance } = useFormatter();
+  const title = t(`tracking.statusTitles.${status}`);
+  if (activeDrive || status === 'recording') {
+    return (
+      <>
+        <AppText variant="control" color={STATUS_APPEARANCE[status].tone}>
+          {title}
+        </AppText>
+        <AppText variant="metric" isTabular>
+          {formatDistance(activeDrive?.distanceMiles ?? 0)}
+        </AppText>
+      </>
+    );
+  }
+  return (
+    <>
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {t(`tracking.statusDetails.${status}`)}
+      </AppText>
+    </>
+  );
 }
 
 function StatusRow(): ReactNode {
-  const { t } = useTranslation();
   const { status, activeDrive } = useTrackingStatus();
   const { icon, tone } = STATUS_APPEARANCE[status];
   return (
@@ -46,11 +64,7 @@ function StatusRow(): ReactNode {
       <Row accessible style={styles.status}>
         <IconTile name={icon} tone={tone} />
         <View style={styles.statusText}>
-          <AppText variant="label">{t(`tracking.statusTitles.${status}`)}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {activeDrive && <DriveProgress drive={activeDrive} />}
-            {!activeDrive && status !== 'recording' && t(`tracking.statusDetails.${status}`)}
-          </AppText>
+          <StatusText status={status} activeDrive={activeDrive} />
         </View>
       </Row>
       {activeDrive ? <StopButton /> : <StartButton />}

@@ -1,7 +1,7 @@
 import type { LocationFix } from '@/services/location';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/units/time';
 import type { Assignment, Detection, DetectorSettings, Journey } from './detector-state';
-import { isJump, type Sample } from './fix-filter';
+import { flushFilter, isJump, type Sample } from './fix-filter';
 import { getDistanceM, getMinimumSpeedMps, METERS_PER_MILE, MIN_MOVING_SPEED_MPS } from './geometry';
 import {
   confirmJourney,
@@ -15,7 +15,7 @@ import {
 const MIN_QUALIFYING_DURATION_MS = 60 * MS_PER_SECOND;
 
 /** A longer interval between two samples is a gap, which a sample's own speed does not describe. */
-const MAX_STEP_DURATION_MS = 20 * MS_PER_SECOND;
+export const MAX_STEP_DURATION_MS = 20 * MS_PER_SECOND;
 const MAX_BRIDGED_DURATION_MS = 30 * MS_PER_MINUTE;
 const MAX_BRIDGED_DISTANCE_M = METERS_PER_MILE;
 
@@ -69,8 +69,9 @@ function reportInterruption(detection: Detection, fix: LocationFix): void {
 }
 
 /** The parking position. If its fix is old, the departure time is estimated from the sample's speed. */
-function getDeparturePoint(step: Step, { fix, speedMps }: Sample): LocationFix {
-  if (step.isMovingGap || step.durationMs <= MAX_STEP_DURATION_MS) return step.from;
+function getDeparturePoint(step: Step, { fix, speedMps, motionOrigin }: Sample): LocationFix {
+  if (step.durationMs <= MAX_STEP_DURATION_MS) return motionOrigin ?? step.from;
+  if (step.isMovingGap) return step.from;
   const travelMs = Math.ceil((getDistanceM(step.from, fix) / speedMps) * MS_PER_SECOND);
   const durationMs = Math.min(step.durationMs, Math.max(MS_PER_SECOND, travelMs));
   return { ...step.from, timestampMs: fix.timestampMs - durationMs };
@@ -115,8 +116,7 @@ export function applySample(detection: Detection, sample: Sample | null, setting
   }
 
   const isMoving = sample.speedMps >= MIN_MOVING_SPEED_MPS;
-  const assignment =
-    state.journey?.assignment ?? (settings.isAutoTrackingEnabled ? settings.assignment : null);
+  const assignment = state.journey?.assignment ?? (settings.isAutoTrackingEnabled ? state.assignment : null);
   if (assignment && (isMoving || step?.isMovingGap)) {
     const journey = recordMovement(detection, sample, step, assignment);
     if (step && step.speedMps > settings.startSpeedMps) journey.qualifyingDurationMs += step.durationMs;
@@ -127,4 +127,8 @@ export function applySample(detection: Detection, sample: Sample | null, setting
   }
   if (state.journey) state.journey.isMoving = isMoving;
   state.lastFix = fix;
+}
+
+export function applyPendingFix(detection: Detection, settings: DetectorSettings): void {
+  applySample(detection, flushFilter(detection.state.filter), settings);
 }

@@ -1,7 +1,7 @@
 import { createNextState } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import type { LocationFix } from '@/services/location';
-import { applySample } from './apply-sample';
+import { applyPendingFix, applySample } from './apply-sample';
+import { applyChangesBefore, applyChangesForFix, updateAssignment } from './assignment-changes';
 import {
   createDetectorState,
   type Assignment,
@@ -9,14 +9,13 @@ import {
   type DetectorSettings,
   type DetectorState,
 } from './detector-state';
-import { filterFix, flushFilter } from './fix-filter';
+import { filterFix } from './fix-filter';
 import {
   confirmJourney,
   endJourney,
   hasStopDelayElapsed,
   isManualDriveOpen,
   openJourney,
-  splitJourney,
   timeOutJourney,
 } from './journey';
 import { isAccurateFix, MAX_CLOCK_SKEW_MS } from './normalize-fixes';
@@ -32,10 +31,6 @@ export type DetectorInput =
   | { type: 'stop' }
   /** Closes the drive and forgets every position. */
   | { type: 'reset' };
-
-function applyPendingFix(detection: Detection, settings: DetectorSettings): void {
-  applySample(detection, flushFilter(detection.state.filter), settings);
-}
 
 function stopDrive(detection: Detection, settings: DetectorSettings): void {
   applyPendingFix(detection, settings);
@@ -62,14 +57,6 @@ function applyPause(
   detection.state.isPaused = isPaused;
 }
 
-function applyAssignment(detection: Detection, settings: DetectorSettings, assignment: Assignment): void {
-  if (!detection.state.journey || shallowEqual(detection.state.journey.assignment, assignment)) return;
-  applyPendingFix(detection, settings);
-  const { journey } = detection.state;
-  if (journey?.isTimedOut) endJourney(detection);
-  else if (journey) splitJourney(detection, journey, assignment);
-}
-
 function checkTimeout(detection: Detection, settings: DetectorSettings, timestampMs: number): void {
   const isOverdue = ({ journey }: DetectorState): boolean =>
     journey !== null && hasStopDelayElapsed(journey, timestampMs, settings.stopDelayMs);
@@ -86,6 +73,7 @@ function startDrive(
   nowMs: number,
 ): void {
   applyPendingFix(detection, settings);
+  applyChangesBefore(detection, settings, Infinity);
   const { journey } = detection.state;
   if (journey && !journey.isTimedOut && !hasStopDelayElapsed(journey, nowMs, settings.stopDelayMs)) {
     journey.isManual = true;
@@ -98,9 +86,13 @@ function startDrive(
 
 function applyFixes(detection: Detection, settings: DetectorSettings, fixes: LocationFix[]): void {
   for (const fix of fixes) {
-    if (isAccurateFix(fix)) applySample(detection, filterFix(detection.state.filter, fix), settings);
-    // Indoors every fix can be inaccurate, and it still tells the time.
-    else checkTimeout(detection, settings, fix.timestampMs);
+    if (isAccurateFix(fix)) {
+      applyChangesForFix(detection, settings, fix);
+      applySample(detection, filterFix(detection.state.filter, fix), settings);
+    } else {
+      // Indoors every fix can be inaccurate, and it still tells the time.
+      checkTimeout(detection, settings, fix.timestampMs);
+    }
   }
 }
 
@@ -119,7 +111,7 @@ export function detectDrives(
     // After the device's clock is set back, every new fix would look out of order.
     const isClockSetBack = detection.state.filter.minTimestampMs > nowMs + 2 * MAX_CLOCK_SKEW_MS;
     if (input.type === 'reset' || isClockSetBack) resetDetector(detection, settings, nowMs);
-    applyAssignment(detection, settings, assignment);
+    updateAssignment(detection, settings, assignment, nowMs);
 
     if (input.type === 'fixes') applyFixes(detection, settings, input.fixes);
     else if (input.type === 'clock') checkTimeout(detection, settings, nowMs);

@@ -64,6 +64,17 @@ describe('starting', () => {
     ]);
   });
 
+  test('starts at the parking position although a derived speed confirms the motion later', async () => {
+    const fixes = [...car.park(1), ...car.drive(1, 15), ...car.park(6)];
+
+    await sendFixes(
+      app,
+      fixes.map((fix) => ({ ...fix, speedMps: null, accuracyM: 20 })),
+    );
+
+    expect(listMiles(app)).toEqual([1]);
+  });
+
   test('dates a drive across midnight by its start', async () => {
     jest.setSystemTime(new Date(2027, 0, 10, 23, 55));
     car = createCar();

@@ -53,6 +53,10 @@ export interface DetectorState {
   /** Fixes are ignored: the mode is Off, or auto-tracking is off and no manual drive is open. */
   isPaused: boolean;
   filter: FilterState;
+  /** The assignment at the time of the latest sample. */
+  assignment: Assignment | null;
+  /** Later changes, oldest first, which wait for the fixes from before them. */
+  queuedChanges: { atMs: number; assignment: Assignment }[];
   /** The latest sample's fix. While there is no journey, it is the parking position. */
   lastFix: LocationFix | null;
   journey: Journey | null;
@@ -66,5 +70,12 @@ export interface Detection {
 }
 
 export function createDetectorState(minTimestampMs = 0): DetectorState {
-  return { isPaused: false, filter: createFilterState(minTimestampMs), lastFix: null, journey: null };
+  return {
+    isPaused: false,
+    filter: createFilterState(minTimestampMs),
+    assignment: null,
+    queuedChanges: [],
+    lastFix: null,
+    journey: null,
+  };
 }

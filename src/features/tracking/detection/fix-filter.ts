@@ -13,6 +13,7 @@ const MAX_SPEED_MPS = 55;
 const MAX_REJECTION_DURATION_MS = 60_000;
 const MAX_UNEXPLAINED_DETOUR_M = 50;
 const MOTION_WINDOW_SECONDS = 15;
+const MAX_MOTION_LAG_SECONDS = 2 * MOTION_WINDOW_SECONDS;
 
 export interface Sample {
   fix: LocationFix;
@@ -20,6 +21,8 @@ export interface Sample {
   speedMps: number;
   /** The fixes before this one were rejected as jumps, so the previous sample may be the wrong one. */
   isAfterJump: boolean;
+  /** Deriving a speed lags the motion by a few fixes. This is where that motion began. */
+  motionOrigin: LocationFix | null;
 }
 
 export interface FilterState {
@@ -28,12 +31,18 @@ export interface FilterState {
   /** The latest samples' fixes, oldest first, covering the motion window. */
   recentFixes: LocationFix[];
   /** A spike shows only once the next fix returns from it, so the newest fix waits here. */
-  pending: Omit<Sample, 'speedMps'> | null;
+  pending: Pick<Sample, 'fix' | 'isAfterJump'> | null;
   rejectingSinceMs: number | null;
+  /** The start of the latest run of fast steps that the motion window has not confirmed. */
+  motionOrigin: LocationFix | null;
 }
 
 export function createFilterState(minTimestampMs: number): FilterState {
-  return { minTimestampMs, recentFixes: [], pending: null, rejectingSinceMs: null };
+  return { minTimestampMs, recentFixes: [], pending: null, rejectingSinceMs: null, motionOrigin: null };
+}
+
+export function getLatestFix(state: FilterState): LocationFix | undefined {
+  return state.pending?.fix ?? state.recentFixes.at(-1);
 }
 
 export function isJump(from: LocationFix, to: LocationFix): boolean {
@@ -66,7 +75,19 @@ export function flushFilter(state: FilterState): Sample | null {
   const windowFixes = state.recentFixes.slice(Math.max(0, oldestIndex));
   state.recentFixes = [...windowFixes, fix];
   state.pending = null;
-  return { fix, isAfterJump, speedMps: fix.speedMps ?? deriveSpeedMps(windowFixes, fix) };
+
+  const speedMps = fix.speedMps ?? deriveSpeedMps(windowFixes, fix);
+  const previousFix = windowFixes.at(-1);
+  const isOriginRecent =
+    state.motionOrigin && getElapsedSeconds(state.motionOrigin, fix) <= MAX_MOTION_LAG_SECONDS;
+  const motionOrigin = isOriginRecent && !isAfterJump ? state.motionOrigin : null;
+  const isUnconfirmedMotion =
+    speedMps === 0 &&
+    !isAfterJump &&
+    previousFix &&
+    getImpliedSpeedMps(previousFix, fix) >= MIN_MOVING_SPEED_MPS;
+  state.motionOrigin = isUnconfirmedMotion ? (motionOrigin ?? previousFix) : null;
+  return { fix, speedMps, isAfterJump, motionOrigin };
 }
 
 /** Takes the next accurate fix, and returns the sample that it confirms, if any. Updates `state` in place. */
@@ -76,7 +97,7 @@ export function filterFix(state: FilterState, fix: LocationFix): Sample | null {
 
   const acceptedFix = state.recentFixes.at(-1);
   const hasSpike = acceptedFix && state.pending && isSpike(acceptedFix, state.pending.fix, fix);
-  const previousFix = hasSpike ? acceptedFix : (state.pending?.fix ?? acceptedFix);
+  const previousFix = hasSpike ? acceptedFix : getLatestFix(state);
   if (previousFix && isJump(previousFix, fix)) {
     state.rejectingSinceMs ??= fix.timestampMs;
     if (fix.timestampMs - state.rejectingSinceMs < MAX_REJECTION_DURATION_MS) return null;
