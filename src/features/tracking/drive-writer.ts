@@ -1,4 +1,4 @@
-import type { Drive } from '@/features/drives/drive';
+import { createBlankDrive, type Drive } from '@/features/drives/drive';
 import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
 import { getDefaultVehicle, listVehicles } from '@/features/vehicles/vehicle-repository';
 import type { LocationFix } from '@/services/location';
@@ -44,27 +44,13 @@ export class DriveWriter {
     const vehicle =
       listVehicles(database).find(({ id }) => id === assignment.vehicleId) ?? getDefaultVehicle(database);
     const drive: Drive = {
-      id: createId(),
-      vehicleId: vehicle.id,
+      ...createBlankDrive(createId(), vehicle.id, startAtMs),
       category: assignment.category,
-      localDate: getLocalDate(startAtMs),
-      startAtMs,
       endAtMs: null,
       status: 'recording',
       origin,
-      distanceMiles: 0,
       startLat: point?.lat ?? null,
       startLon: point?.lon ?? null,
-      endLat: null,
-      endLon: null,
-      startAddress: null,
-      endAddress: null,
-      odoStart: null,
-      odoEnd: null,
-      isOdoStartTyped: false,
-      isOdoEndTyped: false,
-      note: null,
-      earningId: null,
     };
     saveDrive(database, drive);
     if (point) insertTrackPoint(database, drive.id, point);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { Database } from '@/database/database';
 import type { Drive } from '@/features/drives/drive';
 import type { LocationFix } from '@/services/location';
+import { MS_PER_MINUTE } from '@/units/time';
 import {
   createDetectorState,
   type Assignment,
@@ -71,11 +72,12 @@ export function getOpenInterruption(database: Database): Interruption | null {
     `SELECT * FROM trackingInterruptions AS gap
      WHERE NOT EXISTS (
        SELECT 1 FROM vehicles CROSS JOIN drives ON drives.vehicleId = vehicles.id
-       WHERE drives.startAtMs >= gap.startAtMs AND drives.startAtMs < gap.endAtMs AND drives.startLat IS NULL
-         AND drives.status <> 'recording'
+       WHERE drives.startAtMs > gap.startAtMs - ? AND drives.startAtMs < gap.endAtMs
+         AND drives.startLat IS NULL AND drives.status <> 'recording'
      )
      ORDER BY startAtMs DESC LIMIT 1`,
-    [],
+    // The drive form has no seconds.
+    [MS_PER_MINUTE],
   );
 }
 

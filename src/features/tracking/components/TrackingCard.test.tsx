@@ -5,7 +5,15 @@ import { updatePreferences } from '@/store/preferences-slice';
 import { recordsApi } from '@/store/records-api';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import { openTab, press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
+import {
+  openTab,
+  pickDateTime,
+  press,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 import {
   advanceClockTo,
@@ -189,7 +197,7 @@ describe('Start and Stop', () => {
 
     await press('Start');
 
-    expect(await screen.findByLabelText('Miles')).toBeVisible();
+    expect(await screen.findByLabelText('Distance')).toBeVisible();
   });
 
   test('Stop says that a drive under 0.1 mi was dropped', async () => {
@@ -292,6 +300,18 @@ describe('banners', () => {
       expect(
         screen.getByText('Tracking was interrupted (Today, 12:01 PM). At least 20.0 mi wasn’t recorded.'),
       ).toBeVisible();
+    });
+
+    test('adding the missing drive hides the banner', async () => {
+      await renderInterruptedApp();
+
+      await press(/Add the missing drive/);
+      await typeText('Distance', '22');
+      await pickDateTime('Started: time', '12:01');
+      await press('Save');
+
+      expect(screen.getByLabelText('Work miles: 22.0')).toBeVisible();
+      expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
     });
 
     test('dismissing hides the banner', async () => {

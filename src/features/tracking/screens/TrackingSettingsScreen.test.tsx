@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { TabNavigator } from '@/app/TabNavigator';
 import { updatePreferences } from '@/store/preferences-slice';
 import { press, renderApp, runAndSettle, setSwitch } from '@tests/support/render-app';
 import { selectTrackingSettings } from '../tracking-slice';
 
 async function openTrackingSettings() {
   const app = await renderApp();
-  await press('Settings');
-  await press(/^Tracking|^Auto-tracking/);
+  const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
+  await runAndSettle(() => navigation.navigate('TrackingSettings'));
   return app;
 }
 
