@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
 import { splitIntoBatches } from '@dev/samples/simulated-car';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';

@@ -4,29 +4,10 @@ import { App } from '@/app/App';
 import { updatePreferences } from '@/store/preferences-slice';
 import { recordsApi } from '@/store/records-api';
 import { createFakeLocation } from '@dev/fakes/fake-location';
-import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import {
-  openTab,
-  pickDateTime,
-  press,
-  renderApp,
-  resumeApp,
-  runAndSettle,
-  typeText,
-} from '@tests/support/render-app';
+import { openTab, press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
+import { showFixes } from '@tests/support/show-fixes';
 import { startRuntime } from '@tests/support/start-runtime';
-import {
-  advanceClockTo,
-  createCar,
-  listDrives,
-  listStatuses,
-  sendFixes,
-} from '@tests/support/tracking-steps';
-
-async function showFixes(app, fixes) {
-  await act(() => sendFixes(app, fixes, 1000));
-  await runAndSettle();
-}
+import { advanceClockTo, createCar, listDrives, listStatuses } from '@tests/support/tracking-steps';
 
 const waitMinutes = (minutes: number) => act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
 
@@ -230,96 +211,5 @@ describe('Start and Stop', () => {
     await press('Start');
 
     expect(screen.getByText(/Couldn’t update tracking/)).toBeVisible();
-  });
-});
-
-describe('banners', () => {
-  test('no prompt appears until the driver taps', async () => {
-    const location = createFakeLocation({ access: 'undetermined' });
-    const notifications = createFakeNotifications({ isGranted: false });
-    await renderApp(await startRuntime({ location, notifications }));
-
-    await resumeApp();
-
-    expect([location.prompts, notifications.permission.get().isGranted]).toEqual([[], false]);
-  });
-
-  test.each([
-    [{ access: 'undetermined' }, 'Allow location', ['foreground', 'background']],
-    [{ access: 'denied', canPrompt: false }, 'Allow location', []],
-    [{ access: 'whileUsing' }, 'Allow all the time', ['background']],
-    [{ access: 'whileUsing', canPrompt: false }, 'Allow all the time', []],
-    [{ isPrecise: false }, 'Turn on precise location', []],
-    [{ isServiceEnabled: false }, 'Turn on location', []],
-  ] as const)('%j is fixed by "%s"', async (status, actionLabel, expectedPrompts) => {
-    const location = createFakeLocation(status);
-    await renderApp(await startRuntime({ location }));
-
-    await press(new RegExp(actionLabel));
-
-    expect(location.prompts).toEqual(expectedPrompts);
-    expect(screen.queryByText(actionLabel)).toBeNull();
-    expect(screen.getByText('Tracking is on')).toBeVisible();
-  });
-
-  test('a refused foreground prompt is not followed by a background prompt', async () => {
-    const location = createFakeLocation({ access: 'undetermined' });
-    location.promptAnswer.set('denied');
-    await renderApp(await startRuntime({ location }));
-
-    await press(/Allow location/);
-
-    expect(location.prompts).toEqual(['foreground']);
-  });
-
-  test('turning notifications on shows the category buttons', async () => {
-    const notifications = createFakeNotifications({ isGranted: false });
-    await renderApp(await startRuntime({ notifications }));
-
-    await press(/Turn on notifications/);
-
-    expect(notifications.ongoing.get()?.actions.map(({ label }) => label)).toEqual([
-      'Pickup',
-      'Trip',
-      'Other business',
-    ]);
-  });
-
-  describe('after an interruption', () => {
-    async function renderInterruptedApp() {
-      const app = await renderApp();
-      const car = createCar();
-      await showFixes(app, car.park(1));
-      car.drive(20);
-      await showFixes(app, car.park(1));
-    }
-
-    test('the driver is told when it began and how far it reached', async () => {
-      await renderInterruptedApp();
-
-      expect(
-        screen.getByText('Tracking was interrupted (Today, 12:01 PM). At least 20.0 mi wasn’t recorded.'),
-      ).toBeVisible();
-    });
-
-    test('adding the missing drive hides the banner', async () => {
-      await renderInterruptedApp();
-
-      await press(/Add the missing drive/);
-      await typeText('Distance', '22');
-      await pickDateTime('Started: time', '12:01');
-      await press('Save');
-
-      expect(screen.getByLabelText('Work miles: 22.0')).toBeVisible();
-      expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
-    });
-
-    test('dismissing hides the banner', async () => {
-      await renderInterruptedApp();
-
-      await press('Dismiss');
-
-      expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
-    });
   });
 });
