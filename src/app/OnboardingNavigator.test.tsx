@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectCriteria } from '@/features/offers/offer-settings-slice';
+import { setOnboardingStep } from '@/features/onboarding/onboarding-slice';
 import { selectTrackingMode } from '@/features/tracking/tracking-slice';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
@@ -41,6 +42,18 @@ test('saves the first vehicle with its odometer', async () => {
   expect(services.database.getAllSync('SELECT name, miles FROM vehicles JOIN odometerReadings', [])).toEqual([
     { name: 'Prius', miles: 45210 },
   ]);
+});
+
+test('shows the saved odometer when the vehicle step is opened again', async () => {
+  const { services, store } = await launchAtStep(2);
+  await typeText('Odometer now', '45210');
+  await press('Continue');
+  screen.unmount();
+  store.dispatch(setOnboardingStep('vehicle'));
+
+  await launchApp(await startRuntime(services));
+
+  expect(screen.getByLabelText('Odometer now')).toHaveDisplayValue('45210');
 });
 
 test('asks for location only after its explanation', async () => {

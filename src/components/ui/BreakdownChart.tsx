@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '@/hooks/use-formatter';
 import type { ColorName } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -13,12 +12,16 @@ const DOT_SIZE = 8;
 export interface BreakdownPart {
   label: string;
   color: ColorName;
-  cents: number;
+  amount: number;
 }
 
-function LegendEntry({ part: { label, color, cents } }: { part: BreakdownPart }): ReactNode {
+export interface BreakdownChartProps {
+  parts: BreakdownPart[];
+  formatAmount: (amount: number) => string;
+}
+
+function LegendEntry({ part: { label, color }, amount }: { part: BreakdownPart; amount: string }): ReactNode {
   const { colors } = useTheme();
-  const amount = useFormatter().formatMoney(cents);
   return (
     <Row style={styles.entry} accessible role="group" aria-label={`${label}: ${amount}`}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
@@ -33,23 +36,32 @@ function LegendEntry({ part: { label, color, cents } }: { part: BreakdownPart })
 }
 
 /** A stacked bar and its legend. The legend's two columns become one when they do not fit side by side. */
-export function BreakdownChart({ parts }: { parts: BreakdownPart[] }): ReactNode {
+export function BreakdownChart({ parts, formatAmount }: BreakdownChartProps): ReactNode {
   const { colors } = useTheme();
+  const totalAmount = parts.reduce((sum, { amount }) => sum + amount, 0);
   const rowCount = Math.ceil(parts.length / 2);
   const columns = [parts.slice(0, rowCount), parts.slice(rowCount)].filter((column) => column.length > 0);
 
   return (
     <Column>
       <View aria-hidden style={styles.bar}>
-        {parts.map(({ label, color, cents }) => (
-          <View key={label} style={[styles.segment, { flexGrow: cents, backgroundColor: colors[color] }]} />
-        ))}
+        {parts
+          .filter(({ amount }) => amount > 0)
+          .map(({ label, color, amount }) => (
+            <View
+              key={label}
+              style={[
+                styles.segment,
+                { flexGrow: (amount / totalAmount) * 100, backgroundColor: colors[color] },
+              ]}
+            />
+          ))}
       </View>
       <View style={styles.legend}>
         {columns.map((column, index) => (
           <Column key={index} gap="sm" style={styles.legendColumn}>
             {column.map((part) => (
-              <LegendEntry key={part.label} part={part} />
+              <LegendEntry key={part.label} part={part} amount={formatAmount(part.amount)} />
             ))}
           </Column>
         ))}

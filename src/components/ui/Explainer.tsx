@@ -20,11 +20,13 @@ interface ExplainerProps {
 /** Explains a feature or a permission: a headline, one sentence and a few points. */
 export function Explainer({ headline, message, points }: ExplainerProps): ReactNode {
   return (
-    <Column style={styles.explainer}>
-      <AppText role="heading" variant="title">
-        {headline}
-      </AppText>
-      <AppText color="secondaryText">{message}</AppText>
+    <Column gap="lg" style={styles.explainer}>
+      <Column gap="sm">
+        <AppText role="heading" variant="title">
+          {headline}
+        </AppText>
+        <AppText color="secondaryText">{message}</AppText>
+      </Column>
       {points.map(({ icon, title, detail }) => (
         <Row key={title} accessible>
           <IconTile name={icon} />
@@ -41,6 +43,6 @@ export function Explainer({ headline, message, points }: ExplainerProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  explainer: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  explainer: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   pointText: { flex: 1 },
 });

@@ -18,10 +18,8 @@ interface MonthSummaryCardProps {
 /** A month's stepper, total and breakdown. */
 export function MonthSummaryCard({ month, parts, caption }: MonthSummaryCardProps): ReactNode {
   const formatter = useFormatter();
-  const monthName = formatMonth(month.range.firstDate, formatter);
-  // Spanish month names are lowercase.
-  const title = monthName.charAt(0).toUpperCase() + monthName.slice(1);
-  const totalCents = parts?.reduce((sum, part) => sum + part.cents, 0);
+  const title = formatMonth(month.range.firstDate, formatter);
+  const totalCents = parts?.reduce((sum, part) => sum + part.amount, 0);
 
   return (
     <Card variant="summary">
@@ -36,7 +34,7 @@ export function MonthSummaryCard({ month, parts, caption }: MonthSummaryCardProp
           </AppText>
         )}
       </View>
-      {parts && parts.length > 0 && <BreakdownChart parts={parts} />}
+      {parts && parts.length > 0 && <BreakdownChart parts={parts} formatAmount={formatter.formatMoney} />}
     </Card>
   );
 }

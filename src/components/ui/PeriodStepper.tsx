@@ -15,6 +15,8 @@ interface PeriodStepperProps {
 /** The first row of a summary card: the period's name between previous and next buttons. */
 export function PeriodStepper({ title, hasNext, onStep }: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
+  // Spanish month and weekday names are lowercase.
+  const capitalizedTitle = title.charAt(0).toUpperCase() + title.slice(1);
   return (
     <Row gap="xs" style={styles.row}>
       <IconButton
@@ -24,7 +26,7 @@ export function PeriodStepper({ title, hasNext, onStep }: PeriodStepperProps): R
         onPress={() => onStep(-1)}
       />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
-        {title}
+        {capitalizedTitle}
       </AppText>
       <IconButton
         icon="chevron-forward"

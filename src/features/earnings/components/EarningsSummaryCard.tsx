@@ -19,7 +19,7 @@ export function EarningsSummaryCard({ month, totals }: EarningsSummaryCardProps)
       parts={totals?.platforms.map(({ platform, totalCents }) => ({
         label: t(`platforms.${platform}`),
         color: PLATFORM_APPEARANCE[platform].color,
-        cents: totalCents,
+        amount: totalCents,
       }))}
       caption={tipsCents ? t('earnings.includesTips', { amount: formatMoney(tipsCents) }) : undefined}
     />

@@ -25,7 +25,7 @@ export function ExpensesScreen({ route }: { route: { params?: MonthParams } }): 
   const parts = pages[0]?.categories?.map(({ category, totalCents }) => ({
     label: t(`expenses.categories.${category}`),
     color: CATEGORY_APPEARANCE[category].color,
-    cents: totalCents,
+    amount: totalCents,
   }));
 
   function addExpense(): void {

@@ -1,11 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Explainer, type ExplainerPoint } from '@/components/ui/Explainer';
-import { IconTile, type IconName } from '@/components/ui/Icon';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { spacing } from '@/theme/metrics';
 
 export interface StepProps {
   /** Moves to the next step, or ends onboarding after the last. */
@@ -13,7 +10,7 @@ export interface StepProps {
 }
 
 interface StepLayoutProps {
-  illustration: IconName | ReactElement;
+  illustration?: ReactNode;
   headline: string;
   message: string;
   points?: ExplainerPoint[];
@@ -45,15 +42,9 @@ export function StepLayout({
         </>
       }
     >
-      <View style={styles.illustration}>
-        {typeof illustration === 'string' ? <IconTile name={illustration} size={64} /> : illustration}
-      </View>
+      {illustration}
       <Explainer headline={headline} message={message} points={points} />
       {children}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { paddingHorizontal: spacing.xs },
-});

@@ -47,5 +47,5 @@ export function LanguageStep({ onDone }: StepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  logo: { width: 64, height: 64 },
+  logo: { width: 88, height: 88 },
 });

@@ -5,6 +5,7 @@ import { requestLocationPermission } from '@/features/tracking/permission-reques
 import { setTrackingMode } from '@/features/tracking/tracking-commands';
 import { selectTrackingMode, TRACKING_MODES } from '@/features/tracking/tracking-slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { RouteIllustration } from '../components/StepIllustrations';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
 const MODE_ICONS = { work: 'briefcase-outline', personal: 'person-outline', off: 'pause-outline' } as const;
@@ -14,7 +15,7 @@ export function LocationStep({ onDone }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <StepLayout
-      illustration="navigate-outline"
+      illustration={<RouteIllustration />}
       headline={t('onboarding.location.headline')}
       message={t('onboarding.location.message')}
       points={TRACKING_MODES.map((mode) => ({

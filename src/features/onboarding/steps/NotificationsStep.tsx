@@ -4,6 +4,7 @@ import { CATEGORY_APPEARANCE } from '@/features/drives/components/drive-appearan
 import { WORK_CATEGORIES } from '@/features/drives/drive';
 import { requestNotificationPermission } from '@/features/tracking/permission-requests';
 import { useAppDispatch } from '@/store/hooks';
+import { NotificationIllustration } from '../components/StepIllustrations';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
 export function NotificationsStep({ onDone }: StepProps): ReactNode {
@@ -11,7 +12,7 @@ export function NotificationsStep({ onDone }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <StepLayout
-      illustration="notifications-outline"
+      illustration={<NotificationIllustration />}
       headline={t('onboarding.notifications.headline')}
       message={t('onboarding.notifications.message')}
       points={WORK_CATEGORIES.map((category) => ({

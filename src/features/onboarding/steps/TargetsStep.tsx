@@ -9,7 +9,6 @@ export function TargetsStep({ onDone }: StepProps): ReactNode {
   const { control, saveCriteria } = useCriteriaForm();
   return (
     <StepLayout
-      illustration="options-outline"
       headline={t('onboarding.targets.headline')}
       message={t('onboarding.targets.message')}
       actionLabel={t('onboarding.targets.finish')}

@@ -1,17 +1,31 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Card } from '@/components/ui/Card';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { NumberField, TextField } from '@/components/ui/TextField';
-import { useListVehiclesQuery, useSetUpFirstVehicleMutation } from '@/features/vehicles/vehicle-api';
-import { createOdometerSchema, createVehicleNameSchema } from '@/features/vehicles/vehicle-form-schemas';
+import {
+  useGetCurrentOdometerQuery,
+  useListVehiclesQuery,
+  useSetUpFirstVehicleMutation,
+} from '@/features/vehicles/vehicle-api';
+import {
+  createOdometerSchema,
+  createVehicleNameSchema,
+  formatOdometerInput,
+} from '@/features/vehicles/vehicle-form-schemas';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
 import { LANGUAGES } from '@/i18n/languages';
+import { OdometerIllustration } from '../components/StepIllustrations';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
-function VehicleStepForm({ initialName, onDone }: StepProps & { initialName: string }): ReactNode {
+interface VehicleStepFormProps extends StepProps {
+  initialInput: { name: string; odometerMiles: string };
+}
+
+function VehicleStepForm({ initialInput, onDone }: VehicleStepFormProps): ReactNode {
   const formatter = useFormatter();
   const { t, distanceUnit } = formatter;
   const save = useSave();
@@ -20,7 +34,7 @@ function VehicleStepForm({ initialName, onDone }: StepProps & { initialName: str
     name: createVehicleNameSchema(formatter),
     odometerMiles: createOdometerSchema(formatter),
   });
-  const { control, handleSubmit } = useSchemaForm(schema, { name: initialName, odometerMiles: '' });
+  const { control, handleSubmit } = useSchemaForm(schema, initialInput);
 
   const saveVehicle = handleSubmit(async (fields) => {
     if (await save(() => setUpFirstVehicle(fields).unwrap())) onDone();
@@ -28,7 +42,7 @@ function VehicleStepForm({ initialName, onDone }: StepProps & { initialName: str
 
   return (
     <StepLayout
-      illustration="car-outline"
+      illustration={<OdometerIllustration />}
       headline={t('onboarding.vehicle.headline')}
       message={t('onboarding.vehicle.message')}
       actionLabel={t('onboarding.continue')}
@@ -54,13 +68,19 @@ function VehicleStepForm({ initialName, onDone }: StepProps & { initialName: str
 }
 
 export function VehicleStep({ onDone }: StepProps): ReactNode {
-  const { t } = useFormatter();
-  const query = useListVehiclesQuery();
-  const storedName = query.data?.[0]?.name;
-  if (storedName === undefined) return <QueryStatus query={query} />;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const vehiclesQuery = useListVehiclesQuery();
+  const vehicle = vehiclesQuery.data?.[0];
+  const odometerQuery = useGetCurrentOdometerQuery(vehicle?.id ?? skipToken);
+  if (!vehicle || odometerQuery.data === undefined)
+    return <QueryStatus query={vehicle ? odometerQuery : vehiclesQuery} />;
+
   // The default vehicle was named in the device's language, which the first step may have changed.
-  const hasDefaultName = LANGUAGES.some((lng) => t('vehicles.defaultName', { lng }) === storedName);
-  return (
-    <VehicleStepForm initialName={hasDefaultName ? t('vehicles.defaultName') : storedName} onDone={onDone} />
-  );
+  const hasDefaultName = LANGUAGES.some((lng) => t('vehicles.defaultName', { lng }) === vehicle.name);
+  const initialInput = {
+    name: hasDefaultName ? t('vehicles.defaultName') : vehicle.name,
+    odometerMiles: formatOdometerInput(odometerQuery.data, formatter),
+  };
+  return <VehicleStepForm initialInput={initialInput} onDone={onDone} />;
 }

@@ -1,8 +1,25 @@
 import type { ReactNode } from 'react';
+import { BreakdownChart, type BreakdownChartProps } from '@/components/ui/BreakdownChart';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { WORK_CATEGORIES } from '@/features/drives/drive';
+import { PLATFORM_APPEARANCE } from '@/features/earnings/components/platform-appearance';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ProfitOverview } from '../profit-api';
-import { ShareList } from './ShareList';
+
+const CATEGORY_COLORS = { pickup: 'chartTeal', trip: 'chartBlue', otherBusiness: 'chartGray' } as const;
+
+function BreakdownSection({ title, ...props }: BreakdownChartProps & { title: string }): ReactNode {
+  if (!props.parts.some((part) => part.amount > 0)) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card>
+        <BreakdownChart {...props} />
+      </Card>
+    </>
+  );
+}
 
 export function ProfitBreakdowns({
   overview: { platforms, totals },
@@ -12,15 +29,20 @@ export function ProfitBreakdowns({
   const { t, distanceUnit, formatDistance, formatMoney } = useFormatter();
   return (
     <>
-      <ShareList
+      <BreakdownSection
         title={t('profit.byPlatform')}
-        items={platforms.map(({ platform, cents }) => ({ label: t(`platforms.${platform}`), amount: cents }))}
+        parts={platforms.map(({ platform, cents }) => ({
+          label: t(`platforms.${platform}`),
+          color: PLATFORM_APPEARANCE[platform].color,
+          amount: cents,
+        }))}
         formatAmount={formatMoney}
       />
-      <ShareList
+      <BreakdownSection
         title={t(`profit.workDistance.${distanceUnit}`)}
-        items={WORK_CATEGORIES.map((category) => ({
+        parts={WORK_CATEGORIES.map((category) => ({
           label: t(`driveCategories.${category}`),
+          color: CATEGORY_COLORS[category],
           amount: totals.dailyMiles.reduce(
             (sum, day) => (day.category === category ? sum + day.miles : sum),
             0,

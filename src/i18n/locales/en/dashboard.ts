@@ -9,8 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} more notice',
   showMore_other: '{{count}} more notices',
   showFewer: 'Show fewer',
-  odometerBanner: 'Your mileage log has no odometer reading yet.',
+  odometerBanner: 'Your log has no odometer reading.',
   addReading: 'Add a reading',
-  readerBanner: 'See a verdict on each offer as it comes in.',
+  readerBanner: 'Get a verdict on every offer.',
   restartReader: 'Restart it',
 };

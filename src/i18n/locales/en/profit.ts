@@ -17,7 +17,7 @@ export const profit = {
   workDistance: { mi: 'Work miles', km: 'Work km' },
   profitRate: { mi: 'Profit per mile', km: 'Profit per km' },
   deduction: 'Deduction',
-  deductionNote: 'The deduction lowers your taxable income. It isn’t part of profit.',
+  deductionNote: 'The deduction cuts taxable income. It isn’t profit.',
   byPlatform: 'Earnings by platform',
   report: 'Mileage report',
   reportDetail: 'A PDF log for your taxes',
