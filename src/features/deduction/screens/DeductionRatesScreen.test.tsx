@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { TabNavigator } from '@/app/TabNavigator';
 import { updatePreferences } from '@/store/preferences-slice';
 import { pickDateTime, press, renderApp, runAndSettle, setSwitch, typeText } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
@@ -7,8 +6,8 @@ import { selectCustomRates } from '../deduction-slice';
 
 async function openRates() {
   const app = await renderApp();
-  const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
-  await runAndSettle(() => navigation.navigate('DeductionRates'));
+  await press('Settings');
+  await press(/^Deduction rates/);
   return app;
 }
 
