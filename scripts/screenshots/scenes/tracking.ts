@@ -34,3 +34,14 @@ defineScene('tracking permissions', async ({ preview, capture }) => {
   await preview.selectControl('Notifications', 'off');
   await capture('tracking-services-off');
 });
+
+defineScene('tracking settings', async ({ preview, t, capture }) => {
+  await preview.press(t('settings.title'));
+  await preview.press(t('settings.links.TrackingSettings.title'));
+  await capture('tracking-settings');
+  await preview.press(t('tracking.settings.autoTracking'), 'switch');
+  await capture('tracking-settings-manual');
+  await preview.goBack();
+  await preview.goBack();
+  await capture('tracking-manual-only');
+});

@@ -24,6 +24,7 @@ import { getSignalState } from './tracking-status';
 export interface TrackerResult {
   tracker: TrackerState;
   hasChangedDrive: boolean;
+  hasOpenedDrive: boolean;
   hasDroppedDrive: boolean;
   hasNewInterruption: boolean;
 }
@@ -61,6 +62,7 @@ function writeInput(services: Services, input: DetectorInput, settings: Tracking
   return {
     tracker,
     hasChangedDrive: events.length > 0,
+    hasOpenedDrive: events.some(({ type }) => type === 'open'),
     hasDroppedDrive: writer.hasDroppedDrive,
     hasNewInterruption: interruptions.length > 0,
   };

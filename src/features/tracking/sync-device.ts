@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { WORK_CATEGORIES } from '@/features/drives/drive';
 import { hasLocationAccess } from '@/services/location';
 import type { Services } from '@/services/services';
@@ -22,12 +23,13 @@ export function stopUnneededUpdates(): AppThunk<Promise<void>> {
 }
 
 /** Restarts or stops location updates to match the tracker and the permissions. Never prompts. */
-export function syncLocationUpdates(): AppThunk<Promise<void>> {
+function syncLocationUpdates(): AppThunk<Promise<void>> {
   return (dispatch, getState, services) =>
     enqueueDeviceOperation(services, async () => {
       const { location } = services;
       const session = getTrackingSession(services);
       const status = await location.getStatus();
+      session.locationStatus = status;
       if (!hasLocationAccess(status)) dispatch(advanceTracker({ type: 'reset' }));
 
       // While the location switch is off, updates stay registered, so they continue when it is on again.
@@ -46,6 +48,15 @@ export function syncLocationUpdates(): AppThunk<Promise<void>> {
       }
       dispatch(trackingApi.util.invalidateTags(['Tracking', 'Permissions']));
     });
+}
+
+/** Android's quick settings can switch location while the app stays in the foreground, with no event. */
+export function checkLocationStatus(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    const status = await services.location.getStatus();
+    if (!shallowEqual(status, getTrackingSession(services).locationStatus))
+      await dispatch(syncLocationUpdates());
+  };
 }
 
 /** Shows the category buttons throughout Work mode, and dismisses them otherwise. */

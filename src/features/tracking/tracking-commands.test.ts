@@ -202,6 +202,14 @@ describe('categories', () => {
     expect(app.services.notifications.ongoing.get()?.title).toBe('Modo Trabajo · Recogida');
   });
 
+  test('posts a removed notification again when a drive starts', async () => {
+    app.services.notifications.ongoing.set(null);
+
+    await sendFixes(app, car.drive(1));
+
+    expect(app.services.notifications.ongoing.get()?.title).toBe('Work mode · Other business');
+  });
+
   test.each(['personal', 'off'] as const)('dismisses the notification in %s mode', async (mode) => {
     await runTask(setTrackingMode(mode));
 

@@ -1,3 +1,4 @@
+import type { LocationStatus } from '@/services/location';
 import type { Services } from '@/services/services';
 
 export type SignalState = 'receiving' | 'noSignal' | 'stopped';
@@ -10,6 +11,8 @@ export interface TrackingSession {
   updatesStartedAtMs: number | null;
   /** The system rejected the last attempt to start updates. */
   hasStartFailed: boolean;
+  /** The status that location updates were last matched to. */
+  locationStatus: LocationStatus | null;
   /** The signal state that screens last read, or null if none has. */
   displayedSignal: SignalState | null;
   /** Settles when the device calls that are queued so far have ended. */
@@ -23,6 +26,7 @@ export function getTrackingSession(services: Services): TrackingSession {
     isSuspended: false,
     updatesStartedAtMs: null,
     hasStartFailed: false,
+    locationStatus: null,
     displayedSignal: null,
     deviceQueue: Promise.resolve(),
   };

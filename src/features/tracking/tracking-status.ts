@@ -13,8 +13,9 @@ export type TrackingStatus =
 
 /** Judged by the last fix, because a registered task does not prove that fixes arrive. */
 export function getSignalState(tracker: TrackerState, session: TrackingSession, nowMs: number): SignalState {
-  if (session.isSuspended || session.hasStartFailed) return 'stopped';
   const startedAtMs = session.updatesStartedAtMs ?? nowMs;
+  // A refused restart leaves earlier updates running, so a later fix overrides it.
+  if (session.isSuspended || (session.hasStartFailed && tracker.lastFixAtMs <= startedAtMs)) return 'stopped';
   if (nowMs - tracker.lastAccurateFixAtMs < ACCURATE_FIX_TIMEOUT_MS) return 'receiving';
   if (nowMs - startedAtMs < FIRST_FIX_TIMEOUT_MS) return 'receiving';
   return nowMs - Math.max(tracker.lastFixAtMs, startedAtMs) < DELIVERY_TIMEOUT_MS ? 'noSignal' : 'stopped';

@@ -85,6 +85,16 @@ describe('status', () => {
     expect(screen.getByText('Tracking is on')).toBeVisible();
   });
 
+  test('shows tracking as on when fixes arrive despite a refused restart', async () => {
+    const app = await startRuntime();
+    jest.spyOn(app.services.location, 'startUpdates').mockRejectedValue(new Error('refused'));
+    await renderApp(app);
+
+    await showFixes(app, createCar().park(0.5));
+
+    expect(screen.getByText('Tracking is on')).toBeVisible();
+  });
+
   test('renders nothing again for a batch that changes nothing visible', async () => {
     const app = await startRuntime();
     const onRender = jest.fn();
@@ -120,6 +130,16 @@ describe('lifecycle', () => {
     await resumeApp();
 
     expect(services.location.updates.get()).not.toBeNull();
+  });
+
+  test('starts updates when location is switched on while the app stays open', async () => {
+    const location = createFakeLocation({ isServiceEnabled: false });
+    await renderApp(await startRuntime({ location }));
+
+    location.status.set({ ...location.status.get(), isServiceEnabled: true });
+    await waitMinutes(0.25);
+
+    expect(location.updates.get()).not.toBeNull();
   });
 
   test('ends a drive on resume when no fixes have arrived', async () => {

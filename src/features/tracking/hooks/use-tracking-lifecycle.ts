@@ -5,10 +5,11 @@ import { useOnResume } from '@/hooks/use-on-resume';
 import { useAppSelector } from '@/store/hooks';
 import { selectLanguage } from '@/store/preferences-slice';
 import { MS_PER_SECOND } from '@/units/time';
+import { checkLocationStatus } from '../sync-device';
 import { applyTrackingSettings, checkDriveTimeout, handleAppResume } from '../tracking-commands';
 import { useTrackingDispatch } from './use-tracking-dispatch';
 
-const TIMEOUT_CHECK_INTERVAL_MS = 15 * MS_PER_SECOND;
+const CHECK_INTERVAL_MS = 15 * MS_PER_SECOND;
 
 /** Keeps tracking in step with the app while its screens are mounted. Mount it once. */
 export function useTrackingLifecycle(): void {
@@ -26,8 +27,10 @@ export function useTrackingLifecycle(): void {
   useEffect(() => {
     const timer = setInterval(() => {
       // Timers also fire during a background task, whose batch may be older than the clock.
-      if (AppState.currentState === 'active') void dispatchCommand(checkDriveTimeout());
-    }, TIMEOUT_CHECK_INTERVAL_MS);
+      if (AppState.currentState !== 'active') return;
+      void dispatchCommand(checkDriveTimeout());
+      void dispatchCommand(checkLocationStatus());
+    }, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatchCommand]);
 }

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { TabNavigator } from '@/app/TabNavigator';
 import { updatePreferences } from '@/store/preferences-slice';
 import { press, renderApp, runAndSettle, setSwitch } from '@tests/support/render-app';
 import { selectTrackingSettings } from '../tracking-slice';
 
 async function openTrackingSettings() {
   const app = await renderApp();
-  const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
-  await runAndSettle(() => navigation.navigate('TrackingSettings'));
+  await press('Settings');
+  await press(/^Auto-tracking/);
   return app;
 }
 

@@ -9,7 +9,7 @@ export const tracking = {
   commandFailed: 'No se pudo actualizar el registro. Revisa tu almacenamiento e inténtalo de nuevo.',
   statusTitles: {
     loading: 'Registro',
-    recording: 'Registrando',
+    recording: 'Grabando',
     waiting: 'Registro activo',
     off: 'Registro apagado',
     manualOnly: 'Registro manual',
