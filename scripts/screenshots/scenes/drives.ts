@@ -31,7 +31,9 @@ defineScene('manual drive', async ({ preview, t, capture }) => {
   await preview.press(t('modes.personal'), 'radio');
   await capture('drives-add-error');
   await preview.getField(t('drives.form.distance')).fill('12.4');
-  await preview.phone.getByLabel(`${t('drives.form.started')}: ${t('dates.time')}`).fill('00:00');
+  await preview.phone.getByLabel(`${t('drives.form.started')}: ${t('dates.date')}`).fill('2026-12-18');
+  await preview.phone.getByLabel(`${t('drives.form.started')}: ${t('dates.time')}`).fill('08:10');
+  await preview.phone.getByLabel(`${t('drives.form.ended')}: ${t('dates.time')}`).fill('08:45');
   await preview.getField(t('common.note')).fill('Costco');
   await preview.press(t('common.save'));
   await preview.press(t('modes.work'), 'radio');

@@ -89,14 +89,15 @@ export function createDriveFormSchema(
     });
 }
 
-/** The end stays while only the start's time of day moves before it. Otherwise it keeps the duration, up to now. */
+/** An end that was set stays while the start moves before it on the same date. Otherwise it follows, up to now. */
 export function getEndForNewStart(
   previous: Pick<DriveInput, 'startAtMs' | 'endAtMs'>,
   startAtMs: number,
   nowMs: number,
 ): number {
   const isSameDate = getLocalDate(startAtMs) === getLocalDate(previous.startAtMs);
-  if (isSameDate && startAtMs <= previous.endAtMs) return previous.endAtMs;
+  const hasOwnEnd = previous.endAtMs !== previous.startAtMs;
+  if (hasOwnEnd && isSameDate && startAtMs <= previous.endAtMs) return previous.endAtMs;
   return Math.min(startAtMs + Math.max(0, previous.endAtMs - previous.startAtMs), nowMs);
 }
 

@@ -35,11 +35,10 @@ export function getDriveBadge(drive: Drive, hasGeocoder: boolean): DriveBadge {
   return drive.status === 'edited' ? 'edited' : drive.origin;
 }
 
-/** The mode and category, as in "Work · Trip" or "Personal". */
+/** The mode and category, as in "Work · Trip", "Work · Other" or "Personal". */
 export function formatDrivePurpose(category: DriveCategory, t: TFunction): string {
-  return category === 'personal'
-    ? t('modes.personal')
-    : `${t('modes.work')} · ${t(`driveCategories.${category}`)}`;
+  if (category === 'personal') return t('modes.personal');
+  return `${t('modes.work')} · ${t(category === 'otherBusiness' ? 'drives.otherWork' : `driveCategories.${category}`)}`;
 }
 
 /** An address at known coordinates came from a lookup, unless the driver replaced it. */

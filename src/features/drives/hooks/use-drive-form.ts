@@ -21,7 +21,7 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
   const formatter = useFormatter();
   const save = useOdometerSave();
   const [saveChanges] = useSaveDriveChangesMutation();
-  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useSchemaForm(
+  const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } = useSchemaForm(
     createDriveFormSchema(formatter, drive),
     formatDriveInput(drive, formatter),
   );
@@ -44,6 +44,13 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
       },
     });
   }, [getValues, setValue, subscribe]);
+
+  // The end reading's error depends on the start reading.
+  useEffect(
+    () =>
+      subscribe({ name: 'odoStart', formState: { values: true }, callback: () => void trigger('odoEnd') }),
+    [subscribe, trigger],
+  );
 
   const saveDrive = handleSubmit(async (changes) => {
     if (await save((isLowerConfirmed) => saveChanges({ drive, changes, isLowerConfirmed }).unwrap()))

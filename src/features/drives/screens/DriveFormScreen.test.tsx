@@ -96,6 +96,25 @@ describe('a new drive', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Can’t be lower than the start.');
   });
 
+  test('clears the end reading’s error when the start reading is corrected', async () => {
+    await openNewForm();
+    await typeText('Start odometer', '1200');
+    await typeText('End odometer', '1100');
+
+    await typeText('Start odometer', '1090');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('has no duration unless the driver sets its end', async () => {
+    const app = await openNewForm();
+
+    await pickDateTime('Started: time', '08:00');
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([{ endAtMs: getJanuaryMs(10, 8) }]);
+  });
+
   test('shows the calculated end reading as the driver types', async () => {
     await openNewForm();
 

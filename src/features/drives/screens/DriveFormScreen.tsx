@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PickerField } from '@/components/ui/PickerField';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { NumberField, TextField } from '@/components/ui/TextField';
@@ -40,57 +41,62 @@ function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
   );
 
   return (
-    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveDrive} />}>
-      <Card>
-        <NumberField
-          control={control}
-          name="distanceMiles"
-          size="title"
-          label={t('drives.form.distance')}
-          suffix={t(`units.${distanceUnit}.symbol`)}
-          autoFocus={!storedDrive}
-        />
-        <Controller
-          control={control}
-          name="category"
-          render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
-        />
-      </Card>
-      <Card>
-        <DateTimeField control={control} name="startAtMs" label={t('drives.form.started')} />
-        <TextField
-          control={control}
-          name="startAddress"
-          label={t('drives.form.startAddress')}
-          placeholder={startPlaceholder}
-          autoCapitalize="words"
-        />
-        <DateTimeField control={control} name="endAtMs" label={t('drives.form.ended')} />
-        <TextField
-          control={control}
-          name="endAddress"
-          label={t('drives.form.endAddress')}
-          placeholder={endPlaceholder}
-          autoCapitalize="words"
-        />
-      </Card>
-      <Card>
-        <Controller
-          control={control}
-          name="vehicleId"
-          render={({ field }) => (
-            <PickerField
-              label={t('drives.vehicle')}
-              options={vehicleOptions}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <OdometerFields control={control} drive={drive} />
-        <TextField control={control} name="note" label={t('common.note')} multiline />
-      </Card>
-    </ScrollScreen>
+    <>
+      <ScrollScreen>
+        <Card>
+          <NumberField
+            control={control}
+            name="distanceMiles"
+            size="title"
+            label={t('drives.form.distance')}
+            suffix={t(`units.${distanceUnit}.symbol`)}
+            autoFocus={!storedDrive}
+          />
+          <Controller
+            control={control}
+            name="category"
+            render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
+          />
+        </Card>
+        <Card>
+          <DateTimeField control={control} name="startAtMs" label={t('drives.form.started')} />
+          <TextField
+            control={control}
+            name="startAddress"
+            label={t('drives.form.startAddress')}
+            placeholder={startPlaceholder}
+            autoCapitalize="words"
+          />
+          <DateTimeField control={control} name="endAtMs" label={t('drives.form.ended')} />
+          <TextField
+            control={control}
+            name="endAddress"
+            label={t('drives.form.endAddress')}
+            placeholder={endPlaceholder}
+            autoCapitalize="words"
+          />
+        </Card>
+        <Card>
+          <Controller
+            control={control}
+            name="vehicleId"
+            render={({ field }) => (
+              <PickerField
+                label={t('drives.vehicle')}
+                options={vehicleOptions}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <OdometerFields control={control} drive={drive} />
+          <TextField control={control} name="note" label={t('common.note')} multiline />
+        </Card>
+      </ScrollScreen>
+      <PinnedFooter>
+        <Button label={t('common.save')} onPress={saveDrive} />
+      </PinnedFooter>
+    </>
   );
 }
 

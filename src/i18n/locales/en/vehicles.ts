@@ -51,7 +51,7 @@ export const vehicles = {
     from: 'from {{reading}}',
     lower: 'Lower than the reading before it',
     emptyTitle: 'No readings yet',
-    emptyMessage: 'Add the number on your dashboard. Every drive after that gets a start and end reading.',
+    emptyMessage: 'Add what your odometer shows, and each later drive gets a start and end reading.',
   },
   reading: {
     add: 'Add reading',

@@ -1,7 +1,7 @@
 export const drives = {
   add: 'Agregar recorrido',
   edit: 'Editar recorrido',
-  reports: 'Informe de millaje',
+  reports: 'Informe de millas',
   badges: {
     recording: 'Grabando',
     locating: 'Ubicando…',
@@ -9,6 +9,7 @@ export const drives = {
     auto: 'Automático',
     manual: 'Manual',
   },
+  otherWork: 'Otro',
   noAddress: 'Sin dirección',
   inProgress: 'En camino',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
@@ -22,7 +23,7 @@ export const drives = {
   filter: {
     mode: 'Filtrar por modo',
     vehicle: 'Filtrar por vehículo',
-    vehicleChip: 'Auto',
+    vehicleChip: 'Autos',
     allVehicles: 'Todos los vehículos',
     manageVehicles: 'Administrar vehículos',
   },
@@ -68,7 +69,7 @@ export const drives = {
     noRoute: 'Este recorrido no tiene ruta guardada. Escribe cuánto habías avanzado.',
     distanceRange: 'Escribe más de 0 y menos de {{total}}.',
     previewTitle: 'Un recorrido se vuelve dos',
-    previewMessage: 'Completa lo de arriba para ver las dos partes antes de guardar.',
+    previewMessage: 'Verás aquí las dos partes antes de guardar.',
     first: 'Primera parte',
     second: 'Segunda parte',
     firstPurpose: 'Motivo de la primera parte',

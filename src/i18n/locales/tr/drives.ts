@@ -1,7 +1,7 @@
 export const drives = {
   add: 'Sürüş ekle',
   edit: 'Sürüşü düzenle',
-  reports: 'Mesafe raporu',
+  reports: 'Mil raporu',
   badges: {
     recording: 'Kaydediliyor',
     locating: 'Aranıyor…',
@@ -9,6 +9,7 @@ export const drives = {
     auto: 'Otomatik',
     manual: 'Elle',
   },
+  otherWork: 'Diğer',
   noAddress: 'Adres yok',
   inProgress: 'Yolda',
   hoursAndMinutes: '{{hours}} sa {{minutes}} dk',
@@ -68,7 +69,7 @@ export const drives = {
     noRoute: 'Bu sürüşün kayıtlı rotası yok. O ana kadar ne kadar gittiğini gir.',
     distanceRange: '0 ile {{total}} arasında bir değer gir.',
     previewTitle: 'Bir sürüş ikiye ayrılır',
-    previewMessage: 'Kaydetmeden önce iki bölümü de görmek için yukarıyı doldur.',
+    previewMessage: 'Kaydetmeden önce iki bölüm de burada görünür.',
     first: 'İlk bölüm',
     second: 'İkinci bölüm',
     firstPurpose: 'İlk bölümün amacı',
