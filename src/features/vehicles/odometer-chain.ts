@@ -77,9 +77,9 @@ function recalculateLaterDrives(database: Database, position: LogPosition, baseM
      ORDER BY startAtMs, id LIMIT 1`,
     [vehicleId, startAtMs, id, nextReadingAtMs],
   );
-  // One statement, because a backdated drive can move years of later drives.
+  // One statement, because a backdated drive can move years of later drives. It rounds like `removeFloatError`.
   database.runSync(
-    `UPDATE drives SET odoStart = ROUND(endMiles - distanceMiles, 6), odoEnd = ROUND(endMiles, 6)
+    `UPDATE drives SET odoStart = ROUND((endMiles - distanceMiles) * 1e6) / 1e6, odoEnd = ROUND(endMiles * 1e6) / 1e6
      FROM (
        SELECT rowid AS driveRowid,
          ? + SUM(distanceMiles) OVER (ORDER BY startAtMs, id ROWS UNBOUNDED PRECEDING) AS endMiles

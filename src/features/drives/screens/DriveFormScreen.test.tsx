@@ -203,6 +203,15 @@ describe('an edit', () => {
     ]);
   });
 
+  test('cannot be saved while the tracker has reopened the drive', async () => {
+    const app = await openEditForm();
+
+    app.services.database.runSync("UPDATE drives SET status = 'recording'", []);
+    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
   test('keeps an address that arrived while the form was open', async () => {
     const app = await openEditForm({ endLat: 30.3, endLon: -97.7 });
     app.services.database.runSync("UPDATE drives SET endAddress = '610 Verro St'", []);

@@ -7,6 +7,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PickerField } from '@/components/ui/PickerField';
 import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { Footnote } from '@/components/ui/SectionHeader';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { NumberField, TextField } from '@/components/ui/TextField';
 import { createVehicleOptions, type Vehicle } from '@/features/vehicles/vehicle';
@@ -94,7 +95,12 @@ function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
         </Card>
       </ScrollScreen>
       <PinnedFooter>
-        <Button label={t('common.save')} onPress={saveDrive} />
+        {/* The tracker reopens a drive that timed out if later points show that it continued. */}
+        {storedDrive?.status === 'recording' ? (
+          <Footnote>{t('drives.detail.recordingNote')}</Footnote>
+        ) : (
+          <Button label={t('common.save')} onPress={saveDrive} />
+        )}
       </PinnedFooter>
     </>
   );
