@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { upsertRow, type Database } from '@/database/database';
-import type { Drive, DriveCategory } from '@/features/drives/drive';
+import { createBlankDrive, type Drive, type DriveCategory } from '@/features/drives/drive';
 import { getOdometerBefore } from '@/features/vehicles/odometer-chain';
 import { getReadingPosition, saveOdometerReading } from '@/features/vehicles/odometer-repository';
 import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
@@ -50,11 +50,8 @@ function createSlots(timestampsMs: number[]): Slot[] {
 
 function createDrive(index: number, vehicleId: string, route: SampleRoute, slot: Slot): Drive {
   return {
-    id: `sample-drive-${index}`,
-    vehicleId,
+    ...createBlankDrive(`sample-drive-${index}`, vehicleId, slot.startAtMs),
     category: CATEGORY_CYCLE[index % CATEGORY_CYCLE.length]!,
-    localDate: getLocalDate(slot.startAtMs),
-    startAtMs: slot.startAtMs,
     endAtMs: slot.startAtMs + slot.durationMs,
     status: index % 17 === 0 ? 'edited' : 'finished',
     origin: 'auto',
@@ -65,12 +62,6 @@ function createDrive(index: number, vehicleId: string, route: SampleRoute, slot:
     endLon: route.end.lon,
     startAddress: route.start.address,
     endAddress: route.end.address,
-    odoStart: null,
-    odoEnd: null,
-    isOdoStartTyped: false,
-    isOdoEndTyped: false,
-    note: null,
-    earningId: null,
   };
 }
 
