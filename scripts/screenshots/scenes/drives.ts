@@ -23,6 +23,14 @@ defineScene('drive list, detail and split', async ({ preview, t, capture }) => {
   await capture('drives-split-done');
 });
 
+defineScene('drive that is recording', async ({ preview, t, capture }) => {
+  await openSampleDrives(preview, t);
+  await preview.clickControl('Drive 1 mi');
+  await capture('drives-list-recording');
+  await preview.press(t('drives.inProgress'));
+  await capture('drives-detail-recording');
+});
+
 defineScene('manual drive', async ({ preview, t, capture }) => {
   await preview.press(t('tabs.drives'), 'tab');
   await capture('drives-empty');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteOdometerReading, saveReadingChanges } from '@/features/vehicles/odometer-repository';
 import { createBlankReading, type OdometerReading } from '@/features/vehicles/vehicle';
 import { getJanuaryMs, listStoredDrives, storeVehicle } from '@tests/support/drive-records';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getJanuaryMs } from '@tests/support/drive-records';
 import { createBlankDrive, type Drive } from './drive';
 import { hasMilesOnBothSides, measureRouteProgress, splitDrive, type DriveSplit } from './split-drive';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { recordsApi } from '@/store/records-api';
 import { updatePreferences } from '@/store/preferences-slice';
+import { recordsApi } from '@/store/records-api';
 import {
   getJanuaryMs,
   listOdometerRanges,

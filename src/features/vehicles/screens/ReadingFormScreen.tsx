@@ -62,21 +62,7 @@ function ReadingForm({ vehicleId, storedReading }: ReadingFormProps): ReactNode 
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <>
-          <Button label={t('common.save')} onPress={saveChanges} />
-          {!isNew && (
-            <Button
-              variant="destructive"
-              icon="trash-outline"
-              label={t('vehicles.reading.delete')}
-              onPress={removeReading}
-            />
-          )}
-        </>
-      }
-    >
+    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveChanges} />}>
       <Card>
         <NumberField
           control={control}
@@ -90,6 +76,14 @@ function ReadingForm({ vehicleId, storedReading }: ReadingFormProps): ReactNode 
         <DateTimeField control={control} name="recordedAtMs" label={t('vehicles.reading.date')} />
         <TextField control={control} name="note" label={t('common.note')} multiline />
       </Card>
+      {!isNew && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('vehicles.reading.delete')}
+          onPress={removeReading}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -45,14 +45,7 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
   });
 
   return (
-    <ScrollScreen
-      footer={
-        <>
-          <Button label={t('common.save')} onPress={saveVehicle} />
-          {vehicle && <RemoveVehicleButton vehicle={vehicle} onRemoved={closeForm} />}
-        </>
-      }
-    >
+    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveVehicle} />}>
       <Card>
         <TextField
           control={control}
@@ -99,6 +92,7 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
           />
         </Columns>
       </Card>
+      {vehicle && <RemoveVehicleButton vehicle={vehicle} onRemoved={closeForm} />}
     </ScrollScreen>
   );
 }
