@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 const APPLICATION_ID = 'app.worthmile';
 
@@ -27,6 +28,22 @@ const LOCATION_PROMPTS = {
 
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
+const httpsUrl = z.url({ protocol: /^https$/, error: 'Expected an HTTPS URL' });
+
+const releaseEnvironmentSchema = z.object({
+  EXPO_PUBLIC_GEOCODER_URL: httpsUrl,
+  EXPO_PUBLIC_EARLY_ACCESS_URL: httpsUrl,
+  EXPO_PUBLIC_PRODUCT_ID: z.string().trim().min(1),
+  EXPO_PUBLIC_TERMS_URL: httpsUrl,
+  EXPO_PUBLIC_PRIVACY_URL: httpsUrl,
+});
+
+if (process.env.APP_VARIANT === 'release') {
+  const { error } = releaseEnvironmentSchema.safeParse(process.env);
+  if (error)
+    throw new Error(`APP_VARIANT=release needs these environment variables:\n${z.prettifyError(error)}`);
+}
+
 const config: ExpoConfig = {
   name: 'Worthmile',
   slug: 'worthmile',
@@ -52,7 +69,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   locales: Object.fromEntries(
     Object.entries(LOCATION_PROMPTS).map(([language, { whenInUse, always }]) => [
       language,

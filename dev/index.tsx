@@ -1,12 +1,17 @@
 import 'expo';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { createRuntime } from '@/app/runtime';
-import { createPreviewServices } from './preview/create-preview-services';
+import { createPreviewServices, fontScale } from './preview/create-preview-services';
+import { applyFontScale } from './preview/font-scale';
 import { loadFonts } from './preview/load-fonts';
 import { Preview } from './preview/Preview';
 
 async function startPreview(): Promise<void> {
   const [services] = await Promise.all([createPreviewServices(), loadFonts()]);
+  // Hides inactive tabs from focus and screen readers, as on a phone.
+  enableScreens();
+  applyFontScale(fontScale.get());
   const root = createRoot(document.getElementById('root')!);
   root.render(<Preview runtime={createRuntime(services)} services={services} />);
 }

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { THEME_PREFERENCES, updatePreferences } from '@/store/preferences-slice';
 import { DISTANCE_UNITS } from '@/units/distance';
 import { ControlGroup, SelectControl } from './controls';
-import { operatingSystem, screenWidth } from './create-preview-services';
+import { fontScale, operatingSystem, screenWidth } from './create-preview-services';
 import { useObservable } from './use-observable';
 
 export function DeviceControls(): ReactNode {
@@ -26,6 +26,15 @@ export function DeviceControls(): ReactNode {
         options={['360', '390', '430']}
         value={String(useObservable(screenWidth))}
         onChange={(width) => screenWidth.set(Number(width))}
+      />
+      <SelectControl
+        label="Font scale"
+        options={['1', '1.5']}
+        value={String(useObservable(fontScale))}
+        onChange={(value) => {
+          fontScale.set(Number(value));
+          location.reload();
+        }}
       />
       <SelectControl
         label="Language"

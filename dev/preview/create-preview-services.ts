@@ -19,6 +19,7 @@ export const operatingSystem = persistObservable(
   'operatingSystem',
   createObservable<'android' | 'ios'>('android'),
 );
+export const fontScale = persistObservable('fontScale', createObservable(1));
 export const screenWidth = persistObservable('screenWidth', createObservable(390));
 
 async function openPersistentDatabase(): Promise<SqlJsDatabase> {
@@ -46,6 +47,10 @@ export async function createPreviewServices(): Promise<FakeServices> {
 
 export async function resetPreview(): Promise<void> {
   localStorage.clear();
+  // The phone itself stays the same.
+  operatingSystem.set(operatingSystem.get());
+  screenWidth.set(screenWidth.get());
+  fontScale.set(fontScale.get());
   await clear();
   location.reload();
 }

@@ -130,3 +130,9 @@
   background: none;
   font: 400 15px Inter;
 }
+
+/* Icons and tab labels keep their size on a phone. */
+.phone
+  :is([dir='auto']:not([style*='ionicons'], [role='tab'] *), input:not([role='switch']), textarea, select) {
+  zoom: var(--font-scale);
+}

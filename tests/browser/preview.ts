@@ -42,12 +42,15 @@ export class Preview {
   }
 }
 
-/** Opens the preview with no data and onboarding skipped. A console error or an uncaught exception fails the test. */
+/** Opens the preview with no data and onboarding skipped. A console error or warning, or an uncaught exception fails the test. */
 export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on(
+      'console',
+      (message) => ['error', 'warning'].includes(message.type()) && errors.push(message.text()),
+    );
     await page.goto('/');
     const preview = new Preview(page);
     await preview.clickControl('Skip onboarding');

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Preview } from '@tests/browser/preview';
+import type { Preview } from '../preview';
 import { defineScene } from '../define-scene';
 
 async function openSampleDrives(preview: Preview, t: TFunction): Promise<void> {

@@ -5,11 +5,7 @@ const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
 if (!outputDirectory)
   throw new Error('Usage: npm run screenshots -- OUTPUT_DIRECTORY [--grep SCENE] [--project VARIANT]');
 
-execFileSync(
-  'playwright',
-  ['test', '--config', path.join(__dirname, 'playwright.config.ts'), ...playwrightArguments],
-  {
-    stdio: 'inherit',
-    env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) },
-  },
-);
+execFileSync('playwright', ['test', ...playwrightArguments], {
+  stdio: 'inherit',
+  env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) },
+});

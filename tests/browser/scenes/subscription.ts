@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { EntitlementStatus } from '@/features/subscription/entitlement-slice';
-import type { Preview } from '@tests/browser/preview';
+import type { Preview } from '../preview';
 import { defineScene } from '../define-scene';
 
 async function openPaywall(preview: Preview, t: TFunction, status: EntitlementStatus): Promise<void> {

@@ -1,4 +1,4 @@
-import { dragRowLeft } from '@tests/browser/money-steps';
+import { dragRowLeft } from '../money-steps';
 import { defineScene } from '../define-scene';
 
 defineScene('money expenses', async ({ preview, t, capture }) => {

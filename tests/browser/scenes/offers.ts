@@ -50,8 +50,7 @@ defineScene('offer reader states', async ({ preview, t, capture }) => {
 });
 
 defineScene('offers on iOS', async ({ preview, t, capture }) => {
-  await preview.selectControl('System', 'ios');
-  await preview.page.waitForEvent('load');
+  await Promise.all([preview.page.waitForEvent('load'), preview.selectControl('System', 'ios')]);
   await preview.press(t('tabs.offers'), 'tab');
   await capture('offers-ios');
 });
