@@ -12,7 +12,7 @@ export const darkColors = {
   onPrimary: '#FFFFFF',
   switchTrack: '#4A6178',
   accent: '#5CCBF2',
-  accentFill: '#0B1A29',
+  accentFill: '#0F3050',
   success: '#3DDC84',
   successFill: '#0B2A24',
   warning: '#FFC043',

@@ -4,6 +4,9 @@ import type { ColorName } from '@/theme/colors';
 import { FONT_FAMILY, typography, type TextVariant } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
+/** Display text is already large, and a longer amount would not fit on one line. */
+const MAX_DISPLAY_FONT_SCALE = 1.2;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -23,6 +26,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       style={[
         styles.text,
         typography[variant],

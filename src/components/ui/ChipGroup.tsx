@@ -11,14 +11,14 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const surface = isSelected
           ? { backgroundColor: colors.text, borderColor: colors.text }
           : { backgroundColor: colors.card, borderColor: colors.border };
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

@@ -2,31 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-import { useLargeText } from '@/theme/use-large-text';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
 
+/** Segments share one line, and wrap if long labels or a large font need the room. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const isLargeText = useLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[
-        styles.track,
-        !isLargeText && styles.row,
-        { backgroundColor: colors.inset, borderColor: colors.border },
-      ]}
+      style={[styles.track, { backgroundColor: colors.inset, borderColor: colors.border }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
@@ -45,8 +40,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radius.control, borderWidth: 1 },
-  row: { flexDirection: 'row' },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, borderWidth: 1 },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING },
   segment: {
     flexGrow: 1,
