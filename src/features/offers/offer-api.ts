@@ -15,7 +15,7 @@ import {
 } from './offer-repository';
 import { saveReceivedPayout, type ReceivedPayout } from './received-payout';
 
-export const offerApi = recordsApi.injectEndpoints({
+export const offerApi = recordsApi.enhanceEndpoints({ addTagTypes: ['LastReadTime'] }).injectEndpoints({
   endpoints: (build) => ({
     listOffers: build.infiniteQuery<OfferPage, Verdict | null, OfferCursor | null>({
       infiniteQueryOptions: {
@@ -32,7 +32,7 @@ export const offerApi = recordsApi.injectEndpoints({
     }),
     getLastReadTimes: build.query<Partial<Record<GigPlatform, number>>, void>({
       queryFn: (_argument, api) => runQuery(api, ({ database }) => getLastReadTimes(database)),
-      providesTags: ['Offer'],
+      providesTags: ['Offer', 'LastReadTime'],
     }),
     saveManualOffer: build.mutation<void, { values: OfferValues; criteria: OfferCriteria }>({
       queryFn: ({ values, criteria }, api) =>

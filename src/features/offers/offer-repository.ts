@@ -5,6 +5,8 @@ import type { Offer, Verdict } from './offer';
 
 export const OFFER_PAGE_SIZE = 30;
 
+const NEWEST_FIRST = 'ORDER BY localDate DESC, receivedAtMs DESC, id DESC';
+
 /** The sort key of the last offer on the previous page. */
 export type OfferCursor = Pick<Offer, 'localDate' | 'receivedAtMs' | 'id'>;
 
@@ -54,6 +56,13 @@ export function listOffersSeenSince(database: Database, platform: GigPlatform, s
     .map(convertRow);
 }
 
+/** Newest first. */
+export function listLatestOffers(database: Database, offerCount: number): Offer[] {
+  return database
+    .getAllSync<SqlRow<Offer>>(`SELECT * FROM offers ${NEWEST_FIRST} LIMIT ?`, [offerCount])
+    .map(convertRow);
+}
+
 function listDayTotals(database: Database, dates: LocalDate[]): OfferDayTotals[] {
   return database.getAllSync<OfferDayTotals>(
     `SELECT localDate, COUNT(*) AS offerCount, SUM(verdict = 'accept') AS acceptCount
@@ -74,8 +83,7 @@ export function getOfferPage(
   ];
   const offers = database
     .getAllSync<SqlRow<Offer>>(
-      `SELECT * FROM offers WHERE ${conditions.join(' AND ') || 'TRUE'}
-       ORDER BY localDate DESC, receivedAtMs DESC, id DESC LIMIT ?`,
+      `SELECT * FROM offers WHERE ${conditions.join(' AND ') || 'TRUE'} ${NEWEST_FIRST} LIMIT ?`,
       [
         ...(verdict ? [verdict] : []),
         ...(cursor ? [cursor.localDate, cursor.receivedAtMs, cursor.id] : []),

@@ -2,11 +2,11 @@ import { shallowEqual } from 'react-redux';
 import { selectHasPremium } from '@/features/subscription/entitlement-slice';
 import type { OfferReading } from '@/services/offer-reader';
 import { selectFormatter } from '@/store/preferences-slice';
-import { recordsApi } from '@/store/records-api';
 import type { AppThunk } from '@/store/types';
 import { createOffer } from './create-offer';
 import { formatOverlayContent } from './format-overlay-content';
 import { isSameOffer, MERGE_WINDOW_MS, mergeOfferReading } from './merge-offer-reading';
+import { offerApi } from './offer-api';
 import { listOffersSeenSince, saveOffer } from './offer-repository';
 import { selectCriteria, selectReadablePlatforms } from './offer-settings-slice';
 
@@ -36,6 +36,6 @@ export function recordOfferReading(reading: OfferReading): AppThunk {
     // A visible card is read every second, and most of those readings only move lastSeenAtMs.
     const isUnchanged =
       storedOffer && shallowEqual(offer, { ...storedOffer, lastSeenAtMs: offer.lastSeenAtMs });
-    if (!isUnchanged) dispatch(recordsApi.util.invalidateTags(['Offer']));
+    dispatch(offerApi.util.invalidateTags([isUnchanged ? 'LastReadTime' : 'Offer']));
   };
 }

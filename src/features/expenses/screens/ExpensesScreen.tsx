@@ -9,6 +9,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useListVehiclesQuery } from '@/features/vehicles/vehicle-api';
 import { useToday } from '@/hooks/use-now';
 import { useSelectedMonth, type MonthParams } from '@/hooks/use-selected-month';
+import { useTabQueryOptions } from '@/hooks/use-tab-query-options';
 import { CATEGORY_APPEARANCE } from '../components/category-appearance';
 import { ExpenseRow } from '../components/ExpenseRow';
 import { useListExpensesInfiniteQuery } from '../expense-api';
@@ -19,7 +20,7 @@ export function ExpensesScreen({ route }: { route: { params?: MonthParams } }): 
   const today = useToday();
   const month = useSelectedMonth(route.params);
   const { data: vehicles } = useListVehiclesQuery();
-  const query = useListExpensesInfiniteQuery(month.range);
+  const query = useListExpensesInfiniteQuery(month.range, useTabQueryOptions());
   const pages = getVisiblePages(query);
   const expenses = pages.flatMap((page) => page.records);
   const parts = pages[0]?.categories?.map(({ category, totalCents }) => ({

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/use-formatter';
 import { evaluateOffer } from '../evaluate-offer';
@@ -7,7 +8,18 @@ import { formatDistanceRate, formatHourlyRate, formatPayout, formatRoute } from 
 import type { Offer } from '../offer';
 import { VERDICT_APPEARANCE } from './verdict-appearance';
 
-export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): ReactNode {
+interface OfferRowProps {
+  offer: Offer;
+  /** Leaves out the time and decision, and puts both rates on one line. */
+  isCompact?: boolean;
+}
+
+/** A new offer shifts every cached page, which gives each unchanged offer a new object. */
+function arePropsEqual(previous: OfferRowProps, next: OfferRowProps): boolean {
+  return previous.isCompact === next.isCompact && shallowEqual(previous.offer, next.offer);
+}
+
+export const OfferRow = memo(function OfferRow({ offer, isCompact }: OfferRowProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { t, formatTime } = formatter;
@@ -16,6 +28,10 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): Rea
   const hourlyRate = formatHourlyRate(perHour, offer, formatter);
   const { icon, tone } = VERDICT_APPEARANCE[offer.verdict];
   const platform = t(`platforms.${offer.platform}`);
+  const route = formatRoute(offer, formatter);
+  const status = `${formatTime(offer.receivedAtMs)} · ${t(`offers.decisionSummaries.${offer.decision}`)}`;
+  const perDistanceText = distanceRate.amount + distanceRate.unit;
+  const perHourText = hourlyRate.amount + hourlyRate.unit;
 
   return (
     <ListRow
@@ -26,14 +42,15 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): Rea
         value: t(`offers.verdicts.${offer.verdict}`),
         valueColor: tone,
       }}
-      details={[
-        { text: formatRoute(offer, formatter), value: distanceRate.amount + distanceRate.unit },
-        {
-          text: `${formatTime(offer.receivedAtMs)} · ${t(`offers.decisionSummaries.${offer.decision}`)}`,
-          value: hourlyRate.amount + hourlyRate.unit,
-        },
-      ]}
+      details={
+        isCompact
+          ? [{ text: route, value: `${perDistanceText} · ${perHourText}` }]
+          : [
+              { text: route, value: perDistanceText },
+              { text: status, value: perHourText },
+            ]
+      }
       onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
     />
   );
-});
+}, arePropsEqual);

@@ -6,13 +6,13 @@ import type { Offer } from '../offer';
 import type { OfferPage } from '../offer-repository';
 
 /** Groups the loaded pages by day, each with its heading and totals. */
-export function useOfferSections(pages: OfferPage[] | undefined): ListSection<Offer>[] {
+export function useOfferSections(pages: OfferPage[]): ListSection<Offer>[] {
   const { t, formatDay } = useFormatter();
   const today = useToday();
 
   return useMemo(() => {
-    const offers = pages?.flatMap((page) => page.offers) ?? [];
-    const totalsByDate = new Map(pages?.flatMap((page) => page.days).map((day) => [day.localDate, day]));
+    const offers = pages.flatMap((page) => page.offers);
+    const totalsByDate = new Map(pages.flatMap((page) => page.days).map((day) => [day.localDate, day]));
     return groupItems(offers, (offer) => offer.localDate).map((section) => {
       const { offerCount = 0, acceptCount = 0 } = totalsByDate.get(section.key) ?? {};
       return {

@@ -1,12 +1,11 @@
-import { type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/SectionHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Column } from '@/components/ui/Stack';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { EarningLink } from '@/features/earnings/components/EarningLink';
@@ -47,14 +46,12 @@ function DecisionField({ offer }: { offer: Offer }): ReactNode {
   const save = useSave();
   const [updateOffer] = useUpdateOfferMutation();
   return (
-    <Field label={t('offers.detail.decision')}>
-      <SegmentedControl
-        label={t('offers.detail.decision')}
-        options={DECISIONS.map((value) => ({ value, label: t(`offers.decisions.${value}`) }))}
-        value={offer.decision}
-        onChange={(decision) => save(() => updateOffer({ id: offer.id, decision }).unwrap())}
-      />
-    </Field>
+    <SegmentedField
+      label={t('offers.detail.decision')}
+      options={DECISIONS.map((value) => ({ value, label: t(`offers.decisions.${value}`) }))}
+      value={offer.decision}
+      onChange={(decision) => save(() => updateOffer({ id: offer.id, decision }).unwrap())}
+    />
   );
 }
 

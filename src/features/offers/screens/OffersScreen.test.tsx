@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
+import { MS_PER_SECOND } from '@/units/time';
 import { answerDialog, openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import { sendReading, startReaderRuntime } from '@tests/support/start-runtime';
+import { offerApi } from '../offer-api';
+import * as offerRepository from '../offer-repository';
 import { updateCriteria } from '../offer-settings-slice';
 
 async function renderOneOffer() {
@@ -41,7 +45,65 @@ test('offers a retry when the list cannot be read', async () => {
   expect(screen.queryByText('Couldn’t load this')).toBeNull();
 });
 
+test("hides the previous filter's offers when the next filter cannot be read", async () => {
+  const app = await renderOneOffer();
+  jest.spyOn(app.services.database, 'getAllSync').mockImplementationOnce(() => {
+    throw new Error('I/O error');
+  });
+
+  await press('Decline', 'radio');
+
+  expect(screen.queryByText('$12.00 · DoorDash')).toBeNull();
+});
+
+test('counts the last read from the latest sighting of a card that stays up', async () => {
+  const app = await renderOneOffer();
+
+  for (let index = 0; index < 8; index++) {
+    await runAndSettle(() => jest.advanceTimersByTime(15 * MS_PER_SECOND));
+    await runAndSettle(() => sendReading(app));
+  }
+
+  expect(screen.getByText('Last offer read: just now')).toBeVisible();
+});
+
+describe('while another tab is selected', () => {
+  test('reads no page for a new offer', async () => {
+    const app = await renderOneOffer();
+    await openTab('Profit');
+    const getOfferPage = jest.spyOn(offerRepository, 'getOfferPage');
+
+    await runAndSettle(() => sendReading(app, { payoutCents: 300 }));
+
+    expect(getOfferPage).not.toHaveBeenCalled();
+  });
+
+  test('lists a new offer on return', async () => {
+    const app = await renderOneOffer();
+    await openTab('Profit');
+    await runAndSettle(() => sendReading(app, { payoutCents: 300 }));
+
+    await openTab('Offers');
+
+    expect(screen.getByText('$3.00 · DoorDash')).toBeVisible();
+  });
+});
+
 describe('offer detail', () => {
+  test("keeps the list's loaded pages after a decision", async () => {
+    const app = await startReaderRuntime();
+    for (let index = 0; index <= offerRepository.OFFER_PAGE_SIZE; index++)
+      await sendReading(app, { payoutCents: 1000 + index * 100, seenAtMs: Date.now() - index });
+    await renderApp(app);
+    await openTab('Offers');
+    await runAndSettle(() => screen.UNSAFE_getByType(SectionList).props.onEndReached());
+    await press(/\$10.00 · DoorDash/);
+
+    await press('Accepted', 'radio');
+
+    expect(offerApi.endpoints.listOffers.select(null)(app.store.getState()).data?.pages).toHaveLength(2);
+  });
+
   test('records the decision', async () => {
     await renderOneOffer();
     await press(/DoorDash/);

@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { GroupedList } from '@/components/ui/GroupedList';
+import { getVisiblePages, GroupedList } from '@/components/ui/GroupedList';
 import { TabScreen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useTabQueryOptions } from '@/hooks/use-tab-query-options';
 import { useServices } from '@/services/services-context';
 import { OfferRow } from '../components/OfferRow';
 import { OffersSummaryCard } from '../components/OffersSummaryCard';
@@ -20,8 +21,8 @@ export function OffersScreen(): ReactNode {
   const navigation = useNavigation();
   const { offerReader } = useServices();
   const [verdict, setVerdict] = useState<Verdict | null>(null);
-  const query = useListOffersInfiniteQuery(verdict);
-  const sections = useOfferSections(query.data?.pages);
+  const query = useListOffersInfiniteQuery(verdict, useTabQueryOptions());
+  const sections = useOfferSections(getVisiblePages(query));
   const filterOptions = [
     { value: null, label: t('common.all') },
     ...VERDICT_FILTERS.map((value) => ({ value, label: t(`offers.verdicts.${value}`) })),
