@@ -10,6 +10,7 @@ import { ProfitAmount } from '@/features/profit/components/ProfitAmount';
 import { useMileageMetrics } from '@/features/profit/hooks/use-mileage-metrics';
 import { useGetPeriodTotalsQuery } from '@/features/profit/profit-api';
 import type { PeriodTotals } from '@/features/profit/profit-repository';
+import { useFocusedQueryOptions } from '@/hooks/use-focused-query-options';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { spacing } from '@/theme/metrics';
@@ -37,7 +38,7 @@ function PeriodFigures({ totals }: { totals: PeriodTotals }): ReactNode {
 export function DashboardSummaryCard(): ReactNode {
   const { t } = useFormatter();
   const [unit, setUnit] = useState<'day' | 'week'>('day');
-  const query = useGetPeriodTotalsQuery(getPeriodRange(unit, useToday()));
+  const query = useGetPeriodTotalsQuery(getPeriodRange(unit, useToday()), useFocusedQueryOptions());
   return (
     <Card variant="summary" style={styles.card}>
       <SpacedRow>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useGetSetupProgressQuery } from '../dashboard-api';
+import { useSetupProgress } from '../hooks/use-setup-progress';
 
 export function NoDrivesNotice(): ReactNode {
   const { t } = useTranslation();
-  const { data: progress } = useGetSetupProgressQuery();
+  const progress = useSetupProgress();
   return (
     progress?.hasDrives === false && (
       <ListCard>

@@ -19,7 +19,7 @@ export function RecentOffers(): ReactNode {
       <SectionHeader title={t('dashboard.recentOffers')} />
       <ListCard>
         {offers.map((offer) => (
-          <OfferRow key={offer.id} offer={offer} />
+          <OfferRow key={offer.id} offer={offer} isCompact />
         ))}
         {offers.length > 0 ? (
           <LinkRow

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { BannerContent } from '@/components/ui/Banner';
 import { useReaderState } from '@/features/offers/hooks/use-reader-state';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useGetSetupProgressQuery } from '../dashboard-api';
 import { dismissBanner, selectDismissedBannerKeys } from '../dashboard-slice';
+import { useSetupProgress } from './use-setup-progress';
 
 /** Banners for a stopped offer reader and for optional set-up that the driver skipped. */
 export function useSetupBanners(): BannerContent[] {
@@ -13,7 +13,7 @@ export function useSetupBanners(): BannerContent[] {
   const dispatch = useAppDispatch();
   const readerState = useReaderState();
   const dismissedKeys = useAppSelector(selectDismissedBannerKeys);
-  const { data: progress } = useGetSetupProgressQuery();
+  const progress = useSetupProgress();
   const banners: BannerContent[] = [];
 
   if (readerState === 'disconnected') {
@@ -44,7 +44,7 @@ export function useSetupBanners(): BannerContent[] {
       tone: 'accent',
       message: t('dashboard.odometerBanner'),
       actionLabel: t('dashboard.addReading'),
-      onAction: () => navigation.navigate('Vehicles'),
+      onAction: () => navigation.navigate('ReadingForm', { vehicleId: progress.defaultVehicleId }),
       onDismiss: () => dispatch(dismissBanner('odometer')),
     });
   }

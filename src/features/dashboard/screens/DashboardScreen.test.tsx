@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addEarning } from '@tests/support/records';
-import { press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
+import { press, renderApp, resumeApp, runAndSettle, typeText } from '@tests/support/render-app';
 import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 
 async function renderWithEarning(earnedAtMs: number) {
@@ -60,4 +60,16 @@ test('a dismissed set-up banner stays away after a restart', async () => {
   await renderApp(await startRuntime(services));
 
   expect(screen.queryByText('Set up offer reading')).toBeNull();
+});
+
+test('the odometer banner leads straight to a reading, which clears it', async () => {
+  await renderApp();
+  await press('1 more notice');
+  await press(/Add a reading/);
+
+  await typeText(/^Odometer/, '45210');
+  await press(/^Save/);
+
+  expect(screen.getByText('Set up offer reading')).toBeVisible();
+  expect(screen.queryByText('Add a reading')).toBeNull();
 });
