@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { Formatter } from '@/i18n/formatter';
 import type { PeriodUnit } from '@/units/period';
 import type { LocalDate } from '@/units/time';
@@ -39,9 +40,13 @@ export function createChartPoints(
     month: { name: t('dates.weekdayPattern'), axis: 'D' },
     year: { name: 'MMMM', axis: 'MMM' },
   }[unit];
-  return series.map(({ startMs, cents }, index) => ({
-    cents: startMs <= nowMs ? cents : null,
-    name: formatDate(startMs, name),
-    axisLabel: index % LABEL_STRIDES[unit] === 0 ? formatDate(startMs, axis) : null,
-  }));
+  return series.map(({ startMs, cents }, index) => {
+    // After an hour that daylight saving skips, `index` is one less than the hour.
+    const position = unit === 'day' ? dayjs(startMs).hour() : index;
+    return {
+      cents: startMs <= nowMs ? cents : null,
+      name: formatDate(startMs, name),
+      axisLabel: position % LABEL_STRIDES[unit] === 0 ? formatDate(startMs, axis) : null,
+    };
+  });
 }

@@ -19,12 +19,18 @@ function getHourWithinDate(timestampMs: number, date: LocalDate): number {
   return currentDate < date ? 0 : HOURS_PER_DAY - 1;
 }
 
+/** Leaves out an hour that daylight saving skips. An hour that repeats is listed once. */
+function listHours(date: LocalDate): number[] {
+  const hours = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
+  return hours.filter((hour) => dayjs(date).hour(hour).hour() === hour);
+}
+
 function getRunningProfitByHour(database: Database, date: LocalDate): ProfitInterval[] {
   const cashFlows = listCashFlows(database, date).map(({ timestampMs, cents }) => ({
     hour: getHourWithinDate(timestampMs, date),
     cents,
   }));
-  return Array.from({ length: HOURS_PER_DAY }, (_, hour) => ({
+  return listHours(date).map((hour) => ({
     startMs: dayjs(date).hour(hour).valueOf(),
     cents: cashFlows.reduce((total, flow) => (flow.hour <= hour ? total + flow.cents : total), 0),
   }));

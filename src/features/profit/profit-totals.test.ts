@@ -118,3 +118,12 @@ test('a record stays on its day after a change of time zone', async () => {
 
   expect(getProfitSeries(database, 'day', getPeriodRange('day', '2026-12-31')).at(-1)?.cents).toBe(5000);
 });
+
+test('a day that skips an hour for daylight saving has no point for that hour', async () => {
+  const { database } = (await startRuntime()).services;
+  setTimeZone('America/Los_Angeles');
+
+  const series = getProfitSeries(database, 'day', getPeriodRange('day', '2026-03-08'));
+
+  expect(series.slice(0, 4).map(({ startMs }) => new Date(startMs).getHours())).toEqual([0, 1, 3, 4]);
+});

@@ -1,4 +1,18 @@
+import type { TFunction } from 'i18next';
 import { defineScene } from '../define-scene';
+import type { Preview } from '../preview';
+
+/** Starts and ends on the Dashboard. */
+async function addRecord(
+  preview: Preview,
+  t: TFunction,
+  recordType: 'earnings' | 'expenses',
+  amount: string,
+) {
+  await preview.press(t(recordType === 'earnings' ? 'dashboard.addEarnings' : 'dashboard.addExpense'));
+  await preview.getField(t(`${recordType}.form.amount`)).fill(amount);
+  await preview.press(t(`${recordType}.form.save`));
+}
 
 defineScene('dashboard', async ({ preview, t, capture }) => {
   await capture('dashboard-empty');
@@ -9,6 +23,42 @@ defineScene('dashboard', async ({ preview, t, capture }) => {
   await preview.press(t('common.dismiss'));
   await preview.press(t('dashboard.thisWeek'), 'radio');
   await capture('dashboard');
+  await preview.getText(t('dashboard.allOffers')).scrollIntoViewIfNeeded();
+  await capture('dashboard-offers');
+});
+
+defineScene('dashboard with large amounts', async ({ preview, t, capture }) => {
+  await preview.clickControl('Load sample history');
+  await addRecord(preview, t, 'earnings', '98765.43');
+  await addRecord(preview, t, 'expenses', '12345.67');
+  await preview.clickControl('Drive 1 mi');
+  await capture('dashboard-large-recording');
+  await preview.selectControl('Location', 'whileUsing');
+  await preview.selectControl('Precise location', 'off');
+  await preview.selectControl('Notifications', 'off');
+  await capture('dashboard-large-banners');
+  await preview.press(t('tabs.profit'), 'tab');
+  await capture('profit-large');
+});
+
+defineScene('profit with one loss', async ({ preview, page, t, capture }) => {
+  // A Monday, so that the week has one point.
+  await page.clock.setSystemTime(new Date('2027-01-11T09:30-08:00'));
+  await page.reload();
+  await addRecord(preview, t, 'expenses', '45250.75');
+  await preview.press(t('tabs.profit'), 'tab');
+  await capture('profit-one-point');
+  await preview.press(t('profit.periods.month'), 'radio');
+  await capture('profit-losses');
+});
+
+defineScene('profit on a daylight saving day', async ({ preview, page, t, capture }) => {
+  await page.clock.setSystemTime(new Date('2027-03-14T19:30-07:00'));
+  await page.reload();
+  await preview.clickControl('Load sample history');
+  await preview.press(t('tabs.profit'), 'tab');
+  await preview.press(t('profit.periods.day'), 'radio');
+  await capture('profit-daylight-saving');
 });
 
 defineScene('profit', async ({ preview, t, capture }) => {

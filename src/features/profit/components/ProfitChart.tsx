@@ -30,7 +30,7 @@ export function ProfitChart({
   const describePoint = (index: number): string =>
     `${points[index]?.name} · ${formatMoney(valuesCents[index] ?? 0)}`;
   const title = t(`profit.chartTitles.${period.unit}`);
-  const selectedIndex = touchedIndex ?? highestIndex;
+  const selectedIndex = touchedIndex ?? (valuesCents.some((cents) => cents > 0) ? highestIndex : lowestIndex);
   const selectPoint = (event: GestureResponderEvent): void =>
     setTouchedIndex(findNearestDotIndex(layout, event.nativeEvent.locationX));
 

@@ -72,3 +72,9 @@ test('a touch past the last point shows today, not a future date', async () => {
 
   expect(screen.getByText('Sun, Jan 10 · −$30.00')).toBeVisible();
 });
+
+test('a chart with only losses opens on the largest loss', async () => {
+  await openProfit((database) => addExpense(database, { amountCents: 3000 }));
+
+  expect(screen.getByText('Sun, Jan 10 · −$30.00')).toBeVisible();
+});
