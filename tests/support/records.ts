@@ -7,7 +7,35 @@ import type { Expense } from '@/features/expenses/expense';
 import { saveExpense } from '@/features/expenses/expense-repository';
 import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
 import { getLocalDate } from '@/units/time';
-import { buildEarning, buildExpense } from './money-records';
+
+const MORNING_MS = new Date(2027, 0, 10, 9).getTime();
+
+export function buildEarning(overrides: Partial<Earning> = {}): Earning {
+  return {
+    id: 'earning',
+    localDate: '2027-01-10',
+    earnedAtMs: MORNING_MS,
+    platform: 'lyft',
+    amountCents: 2000,
+    tipsCents: 500,
+    offerId: null,
+    note: null,
+    ...overrides,
+  };
+}
+
+export function buildExpense(overrides: Partial<Expense> = {}): Expense {
+  return {
+    id: 'expense',
+    localDate: '2027-01-10',
+    spentAtMs: MORNING_MS,
+    category: 'gas',
+    amountCents: 4000,
+    vehicleId: null,
+    note: null,
+    ...overrides,
+  };
+}
 
 export function addEarning(database: Database, { earnedAtMs = Date.now(), ...fields }: Partial<Earning>) {
   saveEarning(

@@ -1,5 +1,5 @@
 import { upsertRow } from '@/database/database';
-import { buildEarning } from '@tests/support/money-records';
+import { buildEarning } from '@tests/support/records';
 import { sendReading, startReaderRuntime } from '@tests/support/start-runtime';
 import {
   deleteEarning,

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildEarning, swipeFirstRow } from '@tests/support/money-records';
+import { swipeFirstRow } from '@tests/support/money-steps';
+import { buildEarning } from '@tests/support/records';
 import { openTab, pickDateTime, press, renderApp, typeText } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
+import { setTimeZone } from '@tests/support/time-zone';
 import type { Earning } from '../earning';
 import { saveEarning } from '../earning-repository';
 
@@ -147,7 +149,9 @@ describe('the form', () => {
   });
 
   test('keeps the date of an earning from another time zone when only its tips change', async () => {
-    const stored = { localDate: '2027-01-10', earnedAtMs: new Date(2027, 0, 9, 22).getTime() };
+    setTimeZone('Europe/Istanbul');
+    const stored = { localDate: '2027-01-10', earnedAtMs: new Date(2027, 0, 10, 1).getTime() };
+    setTimeZone('America/Los_Angeles');
     const { listEarnings } = await renderEarnings([stored]);
     await press(/Lyft/);
 

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { getVisiblePages, GroupedList } from '@/components/ui/GroupedList';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useSelectedMonth, type MonthParams } from '@/hooks/use-selected-month';
-import { spacing } from '@/theme/metrics';
 import { EarningRow } from '../components/EarningRow';
 import { EarningsSummaryCard } from '../components/EarningsSummaryCard';
 import { useListEarningsInfiniteQuery } from '../earning-api';
@@ -16,7 +14,6 @@ import { useEarningSections } from '../hooks/use-earning-sections';
 export function EarningsScreen({ route }: { route: { params?: MonthParams } }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const month = useSelectedMonth(route.params);
   const query = useListEarningsInfiniteQuery(month.range);
   const pages = getVisiblePages(query);
@@ -38,17 +35,13 @@ export function EarningsScreen({ route }: { route: { params?: MonthParams } }): 
           />
         }
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <PinnedFooter>
         <Button
           label={t('earnings.add')}
           icon="add"
           onPress={() => navigation.navigate('EarningForm', { visibleDate: month.range.firstDate })}
         />
-      </View>
+      </PinnedFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-});

@@ -5,7 +5,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PickerField } from '@/components/ui/PickerField';
 import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { NumberField, TextField } from '@/components/ui/TextField';
-import type { Vehicle } from '@/features/vehicles/vehicle';
+import { createVehicleOptions, type Vehicle } from '@/features/vehicles/vehicle';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { LocalDate } from '@/units/time';
 import { EXPENSE_CATEGORIES } from '../expense';
@@ -27,9 +27,7 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
     label: t(`expenses.categories.${value}`),
   }));
   const vehicleOptions = [
-    ...vehicles
-      .filter(({ id, isArchived }) => !isArchived || id === draft.vehicleId)
-      .map(({ id, name }) => ({ value: id, label: name })),
+    ...createVehicleOptions(vehicles.filter(({ id, isArchived }) => !isArchived || id === draft.vehicleId)),
     { value: null, label: t('expenses.form.noVehicle') },
   ];
 

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { upsertRow } from '@/database/database';
 import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
-import { buildExpense } from '@tests/support/money-records';
+import { buildExpense } from '@tests/support/records';
 import {
   openTab,
   pickDateTime,
@@ -13,6 +13,7 @@ import {
   typeText,
 } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
+import { setTimeZone } from '@tests/support/time-zone';
 import type { Expense } from '../expense';
 import { saveExpense } from '../expense-repository';
 
@@ -122,7 +123,9 @@ test('keeps the input after a failed save', async () => {
 });
 
 test('keeps the date of an expense from another time zone when only its amount changes', async () => {
-  const stored = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 9, 22).getTime() };
+  setTimeZone('Europe/Istanbul');
+  const stored = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 10, 1).getTime() };
+  setTimeZone('America/Los_Angeles');
   const { listExpenses } = await renderForm(stored);
 
   await typeText('Amount', '41');

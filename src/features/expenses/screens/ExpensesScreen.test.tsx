@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildExpense, swipeFirstRow } from '@tests/support/money-records';
+import { swipeFirstRow } from '@tests/support/money-steps';
+import { buildExpense } from '@tests/support/records';
 import { openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 import type { Expense } from '../expense';
