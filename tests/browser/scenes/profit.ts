@@ -14,6 +14,12 @@ async function addRecord(
   await preview.press(t(`${recordType}.form.save`));
 }
 
+/** The app reads the clock again when it resumes. */
+async function setClock({ page }: Preview, isoTime: string): Promise<void> {
+  await page.clock.setSystemTime(new Date(isoTime));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 defineScene('dashboard', async ({ preview, t, capture }) => {
   await capture('dashboard-empty');
   await preview.press(t('dashboard.showMore', { count: 1 }));
@@ -41,10 +47,9 @@ defineScene('dashboard with large amounts', async ({ preview, t, capture }) => {
   await capture('profit-large');
 });
 
-defineScene('profit with one loss', async ({ preview, page, t, capture }) => {
+defineScene('profit with one loss', async ({ preview, t, capture }) => {
   // A Monday, so that the week has one point.
-  await page.clock.setSystemTime(new Date('2027-01-11T09:30-08:00'));
-  await page.reload();
+  await setClock(preview, '2027-01-11T09:30-08:00');
   await addRecord(preview, t, 'expenses', '45250.75');
   await preview.press(t('tabs.profit'), 'tab');
   await capture('profit-one-point');
@@ -52,9 +57,8 @@ defineScene('profit with one loss', async ({ preview, page, t, capture }) => {
   await capture('profit-losses');
 });
 
-defineScene('profit on a daylight saving day', async ({ preview, page, t, capture }) => {
-  await page.clock.setSystemTime(new Date('2027-03-14T19:30-07:00'));
-  await page.reload();
+defineScene('profit on a daylight saving day', async ({ preview, t, capture }) => {
+  await setClock(preview, '2027-03-14T19:30-07:00');
   await preview.clickControl('Load sample history');
   await preview.press(t('tabs.profit'), 'tab');
   await preview.press(t('profit.periods.day'), 'radio');

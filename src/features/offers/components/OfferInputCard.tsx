@@ -23,7 +23,7 @@ export function OfferInputCard({
 
   return (
     <Card>
-      <Columns gap="sm" weights={[1.4, 1, 1]}>
+      <Columns gap="sm" weights={[1.4, 1.15, 0.9]}>
         {fields.map((field) => (
           <NumberField key={field.name} control={control} isErrorTextHidden {...field} />
         ))}

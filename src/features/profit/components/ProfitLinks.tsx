@@ -17,7 +17,11 @@ export function ProfitLinks({ overview: { period, totals } }: { overview: Profit
         icon="arrow-down"
         tone="success"
         title={{ text: t('profit.earnings'), value: formatMoney(totals.earningsCents) }}
-        details={[t('profit.tips', { amount: formatMoney(totals.tipsCents) })]}
+        details={[
+          totals.tipsCents > 0
+            ? t('earnings.includesTips', { amount: formatMoney(totals.tipsCents) })
+            : t('profit.earningsDetail'),
+        ]}
         onPress={() => navigation.navigate('Earnings', { date })}
       />
       <LinkRow

@@ -12,7 +12,7 @@ export const profit = {
   shortDatePattern: 'MMM D',
   hourPattern: 'h A',
   earnings: 'Earnings',
-  tips: 'Includes {{amount}} in tips',
+  earningsDetail: 'Pay and tips',
   expensesDetail: 'Gas, upkeep and other costs',
   workDistance: { mi: 'Work miles', km: 'Work km' },
   profitRate: { mi: 'Profit per mile', km: 'Profit per km' },
