@@ -9,6 +9,10 @@ export interface PendingAddress {
   failureCount: number;
 }
 
+export function hasPendingAddress(database: Database): boolean {
+  return database.getFirstSync('SELECT 1 FROM pendingAddresses LIMIT 1', []) !== null;
+}
+
 /** The newest endpoint that has never failed, so that failing endpoints cannot delay it. */
 export function getUnattemptedAddress(database: Database): PendingAddress | null {
   return database.getFirstSync<PendingAddress>(

@@ -1,11 +1,18 @@
 import { act } from '@testing-library/react-native';
 import { getDrive } from '@/features/drives/drive-repository';
+import { recordsApi } from '@/store/records-api';
 import { setOnline } from '@dev/fakes/fake-connectivity';
 import { savePendingDrive } from '@tests/support/address-steps';
 import { renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
 
 function advanceSeconds(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+/** Also invalidates the cache, as every write of a drive does. */
+function addPendingDrive(app) {
+  savePendingDrive(app);
+  return runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
 }
 
 function getEndAddress({ services }) {
@@ -15,10 +22,22 @@ function getEndAddress({ services }) {
 test('looks up a newly pending endpoint within seconds', async () => {
   const app = await renderApp();
 
-  savePendingDrive(app);
+  await addPendingDrive(app);
   await advanceSeconds(3);
 
   expect(getEndAddress(app)).toBe('823 Orrin Pkwy, Austin, TX');
+});
+
+test('does not poll while no address is pending', async () => {
+  const app = await renderApp();
+  const getFirstSync = jest.spyOn(app.services.database, 'getFirstSync');
+
+  await advanceSeconds(30);
+
+  expect(getFirstSync).not.toHaveBeenCalledWith(
+    expect.stringContaining('pendingAddresses'),
+    expect.anything(),
+  );
 });
 
 test('looks up pending endpoints when the app resumes', async () => {
@@ -33,7 +52,7 @@ test('looks up pending endpoints when the app resumes', async () => {
 test('retries at once on reconnect, whatever the backoff', async () => {
   const app = await renderApp();
   app.services.geocoder.response.set('server error');
-  savePendingDrive(app);
+  await addPendingDrive(app);
   await advanceSeconds(400);
   app.services.geocoder.response.set('address');
   setOnline(app.services, false);
@@ -46,7 +65,7 @@ test('retries at once on reconnect, whatever the backoff', async () => {
 test('retries within a minute when coverage returns with no reconnect event', async () => {
   const app = await renderApp();
   app.services.geocoder.response.set('timeout');
-  savePendingDrive(app);
+  await addPendingDrive(app);
   await advanceSeconds(600);
 
   app.services.geocoder.response.set('address');

@@ -3,23 +3,30 @@ import { useOnResume } from '@/hooks/use-on-resume';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch } from '@/store/hooks';
 import { MS_PER_SECOND } from '@/units/time';
+import { useHasPendingAddressQuery } from './address-api';
 import { clearFailures } from './address-repository';
 import { resolvePendingAddresses } from './resolve-pending-addresses';
 
-/** Polling finds both due retries and new endpoints. With nothing due, a run is three index lookups. */
+/** While an address is pending, polling finds the retries that have become due. */
 const POLL_INTERVAL_MS = 3 * MS_PER_SECOND;
 
 /** Runs the address queue while the app is open. In the background, each GPS batch runs it instead. */
 export function useAddressLookups(): void {
   const dispatch = useAppDispatch();
   const { connectivity, database, geocoder } = useServices();
+  const { data: hasPendingAddress } = useHasPendingAddressQuery(undefined, { skip: !geocoder });
 
   useOnResume(() => dispatch(resolvePendingAddresses()));
 
   useEffect(() => {
-    if (!geocoder) return;
+    if (!hasPendingAddress) return;
     const timer = setInterval(() => void dispatch(resolvePendingAddresses()), POLL_INTERVAL_MS);
-    const unsubscribe = connectivity.subscribeToReconnect(() => {
+    return () => clearInterval(timer);
+  }, [dispatch, hasPendingAddress]);
+
+  useEffect(() => {
+    if (!geocoder) return;
+    return connectivity.subscribeToReconnect(() => {
       try {
         clearFailures(database);
       } catch {
@@ -27,9 +34,5 @@ export function useAddressLookups(): void {
       }
       void dispatch(resolvePendingAddresses());
     });
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
   }, [connectivity, database, dispatch, geocoder]);
 }
