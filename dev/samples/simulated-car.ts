@@ -1,11 +1,13 @@
-import { EARTH_RADIUS_M, METERS_PER_MILE, MPS_PER_MPH } from '@/features/tracking/detection/geometry';
+import { METERS_PER_MILE, MPS_PER_MPH } from '@/features/tracking/detection/geometry';
 import type { LocationFix } from '@/services/location';
+import { getHaversineMiles } from '@/units/haversine';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/units/time';
 
 const SAMPLE_INTERVAL_MS = 5000;
 const FIXES_PER_BATCH = 6;
 
-export const METERS_PER_DEGREE_LAT = (EARTH_RADIUS_M * Math.PI) / 180;
+export const METERS_PER_DEGREE_LAT =
+  getHaversineMiles({ lat: 0, lon: 0 }, { lat: 1, lon: 0 }) * METERS_PER_MILE;
 
 /** Moves due north and reports a fix about every 5 s. Each call continues from where the last one ended. */
 export interface SimulatedCar {

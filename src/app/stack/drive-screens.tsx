@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { DriveDetailScreen } from '@/features/drives/screens/DriveDetailScreen';
-import { DriveFormScreen } from '@/features/drives/screens/DriveFormScreen';
+import { DriveFormScreen, type DriveFormParams } from '@/features/drives/screens/DriveFormScreen';
 import { SplitDriveScreen } from '@/features/drives/screens/SplitDriveScreen';
 import { ReadingFormScreen } from '@/features/vehicles/screens/ReadingFormScreen';
 import { VehicleDetailScreen } from '@/features/vehicles/screens/VehicleDetailScreen';
@@ -11,7 +11,7 @@ import type { RootStack } from '../routes';
 
 export type DriveParamList = {
   DriveDetail: { driveId: string };
-  DriveForm: { driveId: string } | undefined;
+  DriveForm: DriveFormParams | undefined;
   SplitDrive: { driveId: string };
   Vehicles: undefined;
   VehicleDetail: { vehicleId: string };
@@ -30,7 +30,7 @@ export function renderDriveScreens(Stack: RootStack, t: TFunction): ReactNode {
       <Stack.Screen
         name="DriveForm"
         component={DriveFormScreen}
-        options={({ route }) => ({ title: t(route.params ? 'drives.edit' : 'drives.add') })}
+        options={({ route }) => ({ title: t(route.params?.driveId ? 'drives.edit' : 'drives.add') })}
       />
       <Stack.Screen
         name="SplitDrive"

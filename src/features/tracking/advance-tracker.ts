@@ -77,10 +77,15 @@ export function advanceTracker(input: DetectorInput): AppThunk<TrackerResult | n
     const session = getTrackingSession(services);
     if (session.isSuspended) return null;
 
+    if (session.isResetPending && input.type !== 'reset') dispatch(advanceTracker({ type: 'reset' }));
+
     let result!: TrackerResult;
+    // The flag stays set if the transaction throws.
+    session.isResetPending = input.type === 'settings' || input.type === 'reset';
     services.database.withTransactionSync(() => {
       result = writeInput(services, input, selectTrackingSettings(getState()));
     });
+    session.isResetPending = false;
 
     const signal = getSignalState(result.tracker, session, Date.now());
     if (result.hasChangedDrive) {
@@ -89,8 +94,8 @@ export function advanceTracker(input: DetectorInput): AppThunk<TrackerResult | n
       dispatch(trackingApi.util.invalidateTags(['Tracking']));
     }
 
-    // Lookups have their own retry queue, and must never delay or fail recording.
-    if (input.type === 'fixes' || result.hasChangedDrive) dispatch(resolvePendingAddresses()).catch(() => {});
+    // Lookups have their own retry queue, and must never delay recording.
+    if (input.type === 'fixes' || result.hasChangedDrive) void dispatch(resolvePendingAddresses());
     return result;
   };
 }

@@ -1,6 +1,6 @@
 import { createBlankDrive, type Drive } from '@/features/drives/drive';
 import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
-import { getDefaultVehicle, listVehicles } from '@/features/vehicles/vehicle-repository';
+import { getDefaultVehicle, getVehicle } from '@/features/vehicles/vehicle-repository';
 import type { LocationFix } from '@/services/location';
 import type { Services } from '@/services/services';
 import { getLocalDate } from '@/units/time';
@@ -41,8 +41,7 @@ export class DriveWriter {
   private openDrive({ assignment, origin, startAtMs, point }: Omit<EventOf<'open'>, 'type'>): Drive {
     const { database, createId } = this.services;
     // A vehicle with no records can be deleted while its first drive is still unconfirmed.
-    const vehicle =
-      listVehicles(database).find(({ id }) => id === assignment.vehicleId) ?? getDefaultVehicle(database);
+    const vehicle = getVehicle(database, assignment.vehicleId) ?? getDefaultVehicle(database);
     const drive: Drive = {
       ...createBlankDrive(createId(), vehicle.id, startAtMs),
       category: assignment.category,
@@ -99,7 +98,7 @@ function getStartFields(drive: Drive, point: LocationFix): Partial<Drive> {
   return { startAtMs, localDate: getLocalDate(startAtMs), startLat: point.lat, startLon: point.lon };
 }
 
-export function finishDrive(drive: Drive, endPoint: LocationFix | null): Drive {
+function finishDrive(drive: Drive, endPoint: LocationFix | null): Drive {
   return {
     ...drive,
     status: 'finished',

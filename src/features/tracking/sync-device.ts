@@ -3,22 +3,24 @@ import { WORK_CATEGORIES } from '@/features/drives/drive';
 import { hasLocationAccess } from '@/services/location';
 import type { Services } from '@/services/services';
 import { selectFormatter } from '@/store/preferences-slice';
-import type { AppThunk } from '@/store/types';
+import type { AppThunk, RootState } from '@/store/types';
 import { advanceTracker } from './advance-tracker';
 import { trackingApi } from './tracking-api';
 import { getTrackerState } from './tracking-repository';
 import { enqueueDeviceOperation, getTrackingSession } from './tracking-session';
-import { selectTrackingSettings } from './tracking-slice';
+import { selectTrackingMode, selectTrackingSettings } from './tracking-slice';
 
-function areUpdatesNeeded(services: Services): boolean {
-  return !getTrackingSession(services).isSuspended && !getTrackerState(services.database).detector.isPaused;
+function areUpdatesNeeded(services: Services, state: RootState): boolean {
+  // On a full disk, the stored detector does not know that the mode is Off.
+  if (selectTrackingMode(state) === 'off' || getTrackingSession(services).isSuspended) return false;
+  return !getTrackerState(services.database).detector.isPaused;
 }
 
 /** Unlike `syncLocationUpdates`, this is safe in the background. */
 export function stopUnneededUpdates(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, services) =>
+  return (_dispatch, getState, services) =>
     enqueueDeviceOperation(services, async () => {
-      if (!areUpdatesNeeded(services)) await services.location.stopUpdates();
+      if (!areUpdatesNeeded(services, getState())) await services.location.stopUpdates();
     });
 }
 
@@ -33,7 +35,7 @@ function syncLocationUpdates(): AppThunk<Promise<void>> {
       if (!hasLocationAccess(status)) dispatch(advanceTracker({ type: 'reset' }));
 
       // While the location switch is off, updates stay registered, so they continue when it is on again.
-      if (!hasLocationAccess(status) || !areUpdatesNeeded(services)) {
+      if (!hasLocationAccess(status) || !areUpdatesNeeded(services, getState())) {
         await location.stopUpdates();
         session.updatesStartedAtMs = null;
       } else if (status.isServiceEnabled) {
@@ -66,14 +68,15 @@ export function syncCategoryNotification(): AppThunk<Promise<void>> {
       const { notifications } = services;
       const { isGranted } = await notifications.getPermission();
       const { mode, workCategory } = selectTrackingSettings(getState());
-      if (!isGranted || mode !== 'work' || getTrackingSession(services).isSuspended) {
-        return notifications.dismissOngoing();
-      }
+      const { hasBatchFailed, isSuspended } = getTrackingSession(services);
+      if (!isGranted || mode !== 'work' || isSuspended) return notifications.dismissOngoing();
       const { t } = selectFormatter(getState());
       await notifications.showOngoing({
         channelName: t('tracking.notification.channel'),
-        title: t('tracking.notification.title', { category: t(`driveCategories.${workCategory}`) }),
-        body: t('tracking.notification.body'),
+        title: hasBatchFailed
+          ? t('tracking.statusTitles.cannotSave')
+          : t('tracking.notification.title', { category: t(`driveCategories.${workCategory}`) }),
+        body: t(hasBatchFailed ? 'tracking.banners.cannotSave.message' : 'tracking.notification.body'),
         actions: WORK_CATEGORIES.map((category) => ({
           id: category,
           label: t(`driveCategories.${category}`),

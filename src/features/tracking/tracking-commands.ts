@@ -1,12 +1,9 @@
 import { WORK_CATEGORIES, type WorkCategory } from '@/features/drives/drive';
-import { getDrive, saveDrive } from '@/features/drives/drive-repository';
 import { canRecordDrives } from '@/services/location';
 import type { AppThunk } from '@/store/types';
 import { advanceTracker } from './advance-tracker';
-import { finishDrive } from './drive-writer';
 import { stopUnneededUpdates, syncCategoryNotification, syncDevice } from './sync-device';
-import { trackingApi } from './tracking-api';
-import { listRecordingDriveIds, pruneTrackingHistory } from './tracking-repository';
+import { pruneTrackingHistory } from './tracking-repository';
 import { getTrackingSession } from './tracking-session';
 import {
   selectTrackingMode,
@@ -99,19 +96,6 @@ export function stopAllTracking(): AppThunk<Promise<void>> {
   };
 }
 
-/** A backup that was made during a drive holds a recording drive that no detector will close. */
-function finishRestoredDrives(): AppThunk {
-  return (dispatch, _getState, { database }) => {
-    database.withTransactionSync(() => {
-      for (const id of listRecordingDriveIds(database)) {
-        const drive = getDrive(database, id);
-        if (drive) saveDrive(database, finishDrive(drive, null));
-      }
-    });
-    dispatch(trackingApi.util.invalidateTags(['Drive']));
-  };
-}
-
 /** Ends `stopAllTracking`, ignoring every fix from before now, and applies the current settings. */
 export function resumeTracking(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
@@ -119,7 +103,6 @@ export function resumeTracking(): AppThunk<Promise<void>> {
     if (session.isSuspended) {
       session.isSuspended = false;
       dispatch(advanceTracker({ type: 'reset' }));
-      dispatch(finishRestoredDrives());
     }
     await dispatch(applyTrackingSettings());
   };

@@ -51,13 +51,6 @@ export function insertTrackPoint(database: Database, driveId: string, fix: Locat
   );
 }
 
-/** Reads every drive, so it is only for after a restore. */
-export function listRecordingDriveIds(database: Database): string[] {
-  return database
-    .getAllSync<{ id: string }>("SELECT id FROM drives WHERE status = 'recording'", [])
-    .map(({ id }) => id);
-}
-
 export function insertInterruption(database: Database, interruption: Interruption): void {
   database.runSync(
     'INSERT OR REPLACE INTO trackingInterruptions (startAtMs, endAtMs, distanceMiles) VALUES (?, ?, ?)',

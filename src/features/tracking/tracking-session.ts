@@ -1,7 +1,7 @@
 import type { LocationStatus } from '@/services/location';
 import type { Services } from '@/services/services';
 
-export type SignalState = 'receiving' | 'noSignal' | 'stopped';
+export type SignalState = 'receiving' | 'noSignal' | 'stopped' | 'cannotSave';
 
 /** State that ends with the process. It is outside the store and the database, which a restore replaces. */
 export interface TrackingSession {
@@ -11,6 +11,10 @@ export interface TrackingSession {
   updatesStartedAtMs: number | null;
   /** The system rejected the last attempt to start updates. */
   hasStartFailed: boolean;
+  /** The latest batch could not be written, as on a full disk. */
+  hasBatchFailed: boolean;
+  /** A change of mode or a reset could not be written, so the stored position must not be bridged from. */
+  isResetPending: boolean;
   /** The status that location updates were last matched to. */
   locationStatus: LocationStatus | null;
   /** The signal state that screens last read, or null if none has. */
@@ -26,6 +30,8 @@ export function getTrackingSession(services: Services): TrackingSession {
     isSuspended: false,
     updatesStartedAtMs: null,
     hasStartFailed: false,
+    hasBatchFailed: false,
+    isResetPending: false,
     locationStatus: null,
     displayedSignal: null,
     deviceQueue: Promise.resolve(),

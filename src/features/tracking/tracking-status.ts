@@ -13,12 +13,17 @@ export type TrackingStatus =
 
 /** Judged by the last fix, because a registered task does not prove that fixes arrive. */
 export function getSignalState(tracker: TrackerState, session: TrackingSession, nowMs: number): SignalState {
+  if (session.hasBatchFailed) return 'cannotSave';
   const startedAtMs = session.updatesStartedAtMs ?? nowMs;
   // A refused restart leaves earlier updates running, so a later fix overrides it.
   if (session.isSuspended || (session.hasStartFailed && tracker.lastFixAtMs <= startedAtMs)) return 'stopped';
-  if (nowMs - tracker.lastAccurateFixAtMs < ACCURATE_FIX_TIMEOUT_MS) return 'receiving';
-  if (nowMs - startedAtMs < FIRST_FIX_TIMEOUT_MS) return 'receiving';
-  return nowMs - Math.max(tracker.lastFixAtMs, startedAtMs) < DELIVERY_TIMEOUT_MS ? 'noSignal' : 'stopped';
+  // A timestamp is in the future after the clock is set back.
+  const getAgeMs = (timestampMs: number): number => Math.abs(nowMs - timestampMs);
+  if (getAgeMs(tracker.lastAccurateFixAtMs) < ACCURATE_FIX_TIMEOUT_MS) return 'receiving';
+  if (getAgeMs(startedAtMs) < FIRST_FIX_TIMEOUT_MS) return 'receiving';
+  return Math.min(getAgeMs(tracker.lastFixAtMs), getAgeMs(startedAtMs)) < DELIVERY_TIMEOUT_MS
+    ? 'noSignal'
+    : 'stopped';
 }
 
 export function getTrackingStatus(

@@ -9,6 +9,7 @@ import {
   storeReading,
   storeVehicle,
 } from '@tests/support/drive-records';
+import { simulateFullDisk } from '@tests/support/full-disk';
 import {
   answerDialog,
   openTab,
@@ -221,5 +222,36 @@ describe('an edit', () => {
     await press('Save');
 
     expect(listStoredDrives(app)).toMatchObject([{ endAddress: '610 Verro St', note: 'Airport' }]);
+  });
+});
+
+describe('saving on a full disk', () => {
+  async function failToSave() {
+    const app = await openEditForm();
+    await typeText('Distance', '12');
+    const freeDisk = simulateFullDisk(app);
+    await press('Save');
+    return { app, freeDisk };
+  }
+
+  test('asks the driver to free storage', async () => {
+    await failToSave();
+
+    expect(screen.getByText(/Free up some storage/)).toBeVisible();
+  });
+
+  test('leaves the drive and its odometer values unchanged', async () => {
+    const { app } = await failToSave();
+
+    expect(listStoredDrives(app)).toMatchObject([{ distanceMiles: 10, odoEnd: 1010, status: 'finished' }]);
+  });
+
+  test('keeps the typed values for a second attempt', async () => {
+    const { app, freeDisk } = await failToSave();
+    freeDisk();
+
+    await press('Save');
+
+    expect(listStoredDrives(app)).toMatchObject([{ distanceMiles: 12 }]);
   });
 });

@@ -22,16 +22,29 @@ import { useGetDriveQuery } from '../drive-api';
 import { getDriveStops } from '../format-drive';
 import { useDriveForm } from '../hooks/use-drive-form';
 
+/** `driveId` edits a drive. Otherwise the form adds one, at `times` or now. */
+export interface DriveFormParams {
+  driveId?: string;
+  times?: { startAtMs: number; endAtMs: number };
+}
+
 interface DriveFormProps {
+  times: DriveFormParams['times'];
   storedDrive: Drive | undefined;
   /** The default vehicle is first. */
   vehicles: Vehicle[];
 }
 
-function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
+function DriveForm({ storedDrive, times, vehicles }: DriveFormProps): ReactNode {
   const { t, distanceUnit } = useFormatter();
   const { createId } = useServices();
-  const [drive] = useState(() => storedDrive ?? createBlankDrive(createId(), vehicles[0]!.id, Date.now()));
+  const [drive] = useState(
+    () =>
+      storedDrive ?? {
+        ...createBlankDrive(createId(), vehicles[0]!.id, times?.startAtMs ?? Date.now()),
+        ...times,
+      },
+  );
   const { control, saveDrive } = useDriveForm(drive);
   // An address can arrive while the form is open. Its field stays empty and shows it as the placeholder.
   const [startPlaceholder, endPlaceholder] = getDriveStops(storedDrive ?? drive).map(
@@ -106,11 +119,12 @@ function DriveForm({ storedDrive, vehicles }: DriveFormProps): ReactNode {
   );
 }
 
-export function DriveFormScreen({ route }: { route: { params?: { driveId: string } } }): ReactNode {
-  const driveQuery = useGetDriveQuery(route.params?.driveId ?? skipToken);
+export function DriveFormScreen({ route }: { route: { params?: DriveFormParams } }): ReactNode {
+  const { driveId, times } = route.params ?? {};
+  const driveQuery = useGetDriveQuery(driveId ?? skipToken);
   const vehiclesQuery = useListVehiclesQuery();
   useLeaveWhenDeleted(driveQuery.data);
-  if (route.params && !driveQuery.data) return <QueryStatus query={driveQuery} />;
+  if (driveId && !driveQuery.data) return <QueryStatus query={driveQuery} />;
   if (!vehiclesQuery.data) return <QueryStatus query={vehiclesQuery} />;
-  return <DriveForm storedDrive={driveQuery.data ?? undefined} vehicles={vehiclesQuery.data} />;
+  return <DriveForm storedDrive={driveQuery.data ?? undefined} times={times} vehicles={vehiclesQuery.data} />;
 }

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getJanuaryMs, storeDrive, storeVehicle } from '@tests/support/drive-records';
 import { openTab, press, renderApp } from '@tests/support/render-app';
+import { showFixes } from '@tests/support/show-fixes';
 import { startRuntime } from '@tests/support/start-runtime';
+import { createCar } from '@tests/support/tracking-steps';
 
 const COORDINATES = { startLat: 30.2672, startLon: -97.7431, endLat: 30.3, endLon: -97.7 };
 
@@ -11,6 +13,7 @@ async function renderDrives(drives, overrides = {}) {
   drives.forEach((drive) => storeDrive(app, drive));
   await renderApp(app);
   await openTab('Drives');
+  return app;
 }
 
 const listRows = () => screen.queryAllByRole('button', { name: /\d:\d\d.[AP]M/ });
@@ -82,4 +85,27 @@ test('clears filters that match nothing', async () => {
   await press('Show all drives');
 
   expect(listRows()).toHaveLength(1);
+});
+
+test('does not read the list for a GPS batch while another tab shows', async () => {
+  const app = await renderDrives([{}]);
+  await openTab('Dashboard');
+  const getAllSync = jest.spyOn(app.services.database, 'getAllSync');
+
+  await showFixes(app, createCar().drive(2));
+
+  expect(getAllSync).not.toHaveBeenCalledWith(
+    expect.stringContaining('SELECT * FROM drives'),
+    expect.anything(),
+  );
+});
+
+test('lists a drive that was recorded while another tab showed', async () => {
+  const app = await renderDrives([{}]);
+  await openTab('Dashboard');
+  await showFixes(app, createCar().drive(2));
+
+  await openTab('Drives');
+
+  expect(listRows()).toHaveLength(2);
 });

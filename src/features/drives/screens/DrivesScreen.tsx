@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -25,7 +25,9 @@ export function DrivesScreen({ header }: { header: ReactNode }): ReactNode {
     vehicleId: vehicles.find(({ id }) => id === chosenFilter.vehicleId)?.id ?? null,
   };
   const isFiltered = filter.mode !== null || filter.vehicleId !== null;
-  const query = useListDrivesInfiniteQuery(filter);
+  // Behind another tab, GPS batches must not read the list again. Under a drive's screen it keeps its loaded pages.
+  const isTabSelected = useNavigationState(({ index, routes }) => routes[index]?.name === 'Drives');
+  const query = useListDrivesInfiniteQuery(filter, { skip: !isTabSelected });
   const sections = useDriveSections(query.data?.pages);
   const openDriveForm = (): void => navigation.navigate('DriveForm');
 

@@ -5,12 +5,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row, SpacedRow } from '@/components/ui/Stack';
-import { computeDeduction } from '@/features/deduction/compute-deduction';
-import { selectCustomRates } from '@/features/deduction/deduction-slice';
 import type { Drive } from '@/features/drives/drive';
+import { useDriveDeductionCents } from '@/features/drives/hooks/use-drive-deduction';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNowMs } from '@/hooks/use-now';
-import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MS_PER_MINUTE } from '@/units/time';
@@ -20,19 +18,18 @@ import type { TrackingStatus } from '../tracking-status';
 import { StopButton } from './DriveButtons';
 import { STATUS_APPEARANCE } from './status-appearance';
 
-function DriveProgress({ drive: { localDate, category, distanceMiles } }: { drive: Drive }): ReactNode {
+function DriveProgress({ drive }: { drive: Drive }): ReactNode {
   const { t, formatDistance, formatMoney } = useFormatter();
-  const customRates = useAppSelector(selectCustomRates);
-  const { totalCents } = computeDeduction([{ localDate, category, miles: distanceMiles }], customRates);
+  const deductionCents = useDriveDeductionCents(drive);
   return (
     <View style={styles.progress}>
       <AppText variant="metric" isTabular>
-        {formatDistance(distanceMiles)}
+        {formatDistance(drive.distanceMiles)}
       </AppText>
       <AppText variant="caption" color="secondaryText">
-        {category === 'personal'
+        {deductionCents === null
           ? t('modes.personal')
-          : t('tracking.deduction', { amount: formatMoney(totalCents) })}
+          : t('tracking.deduction', { amount: formatMoney(deductionCents) })}
       </AppText>
     </View>
   );

@@ -10,5 +10,6 @@ export const STATUS_APPEARANCE: Record<TrackingStatus | 'loading', { icon: IconN
   manualOnly: { icon: 'hand-left-outline', tone: 'neutral' },
   noLocation: { icon: 'location-outline', tone: 'danger' },
   noSignal: { icon: 'cellular-outline', tone: 'warning' },
+  cannotSave: { icon: 'alert-circle-outline', tone: 'danger' },
   stopped: { icon: 'alert-circle-outline', tone: 'danger' },
 };

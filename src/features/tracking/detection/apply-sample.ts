@@ -18,6 +18,8 @@ const MIN_QUALIFYING_DURATION_MS = 60 * MS_PER_SECOND;
 export const MAX_STEP_DURATION_MS = 20 * MS_PER_SECOND;
 const MAX_BRIDGED_DURATION_MS = 30 * MS_PER_MINUTE;
 const MAX_BRIDGED_DISTANCE_M = METERS_PER_MILE;
+/** A shorter distance across a slow gap may be the walk from the car. */
+const MIN_ARRIVAL_DISTANCE_M = METERS_PER_MILE / 4;
 
 /** The interval from the previous sample to the current one. */
 interface Step {
@@ -44,12 +46,21 @@ function discardJumpOrigin({ state }: Detection, sample: Sample): void {
   if (journey) journey.lastPoint = null;
 }
 
-/** Ends the drive before a gap that is too long to bridge. A manual drive continues as a new one after it. */
-function reportInterruption(detection: Detection, fix: LocationFix): void {
+/** False if the gap before `sample` is too long, or if nothing shows that a car covered it. */
+function canBridgeGap(from: LocationFix, sample: Sample, journey: Journey | null): boolean {
+  const { durationMs, isMovingGap } = createStep(from, sample);
+  if (durationMs > MAX_BRIDGED_DURATION_MS) return false;
+  const isDriveUnderway = isManualDriveOpen(journey) || journey?.isMoving === true;
+  return isDriveUnderway || isMovingGap || sample.speedMps >= MIN_MOVING_SPEED_MPS;
+}
+
+/** Ends the drive before a gap of over a mile that cannot be bridged. A manual drive continues as a new one. */
+function reportInterruption(detection: Detection, sample: Sample): void {
   const { lastFix, journey } = detection.state;
-  if (!lastFix || fix.timestampMs - lastFix.timestampMs <= MAX_BRIDGED_DURATION_MS) return;
+  if (!lastFix) return;
+  const { fix } = sample;
   const distanceM = getDistanceM(lastFix, fix);
-  if (distanceM <= MAX_BRIDGED_DISTANCE_M) return;
+  if (distanceM <= MAX_BRIDGED_DISTANCE_M || canBridgeGap(lastFix, sample, journey)) return;
 
   detection.interruptions.push({
     startAtMs: lastFix.timestampMs,
@@ -66,6 +77,17 @@ function reportInterruption(detection: Detection, fix: LocationFix): void {
       lastActivityAtMs: fix.timestampMs,
     });
   }
+}
+
+/** If fixes stopped while the car moved and resume where it parked, extends the route to that position. */
+function recordArrival(detection: Detection, { from, durationMs }: Step, fix: LocationFix): void {
+  const { journey } = detection.state;
+  const distanceM = getDistanceM(from, fix);
+  if (!journey?.isMoving || distanceM < MIN_ARRIVAL_DISTANCE_M) return;
+  const speedMps = Math.max(from.speedMps ?? 0, MIN_MOVING_SPEED_MPS);
+  const travelMs = Math.min(durationMs, Math.ceil((distanceM / speedMps) * MS_PER_SECOND));
+  extendJourney(detection, journey, { ...fix, timestampMs: from.timestampMs + travelMs });
+  journey.isMoving = false;
 }
 
 /** The parking position. If its fix is old, the departure time is estimated from the sample's speed. */
@@ -107,15 +129,17 @@ export function applySample(detection: Detection, sample: Sample | null, setting
   const { state } = detection;
   const { fix } = sample;
   discardJumpOrigin(detection, sample);
-  reportInterruption(detection, fix);
+  reportInterruption(detection, sample);
 
   const step = state.lastFix && createStep(state.lastFix, sample);
+  const isMoving = sample.speedMps >= MIN_MOVING_SPEED_MPS;
+  if (step && !step.isMovingGap && !isMoving) recordArrival(detection, step, fix);
+
   const stationaryUntilMs = step?.isMovingGap ? step.from.timestampMs : fix.timestampMs;
   if (state.journey && hasStopDelayElapsed(state.journey, stationaryUntilMs, settings.stopDelayMs)) {
     endJourney(detection);
   }
 
-  const isMoving = sample.speedMps >= MIN_MOVING_SPEED_MPS;
   const assignment = state.journey?.assignment ?? (settings.isAutoTrackingEnabled ? state.assignment : null);
   if (assignment && (isMoving || step?.isMovingGap)) {
     const journey = recordMovement(detection, sample, step, assignment);

@@ -42,6 +42,18 @@ function resetDetector(detection: Detection, settings: DetectorSettings, nowMs: 
   detection.state = createDetectorState(nowMs);
 }
 
+/** After the clock is set back, every new fix would look out of order. An open drive continues as a new one. */
+function restartAtEarlierTime(detection: Detection, settings: DetectorSettings, timestampMs: number): void {
+  applyPendingFix(detection, settings);
+  applyChangesBefore(detection, settings, Infinity);
+  const { journey } = detection.state;
+  const isDriveOpen = journey !== null && !journey.isTimedOut && !journey.bufferedEvents;
+  resetDetector(detection, settings, timestampMs);
+  if (!isDriveOpen) return;
+  const { assignment, isManual } = journey;
+  confirmJourney(detection, openJourney(detection, { assignment, isManual, lastActivityAtMs: timestampMs }));
+}
+
 /** Pausing and resuming both reset the detector, so no distance covered in between can count. */
 function applyPause(
   detection: Detection,
@@ -108,9 +120,12 @@ export function detectDrives(
     const { assignment } = settings;
     if (detection.state.isPaused || !assignment) return;
 
-    // After the device's clock is set back, every new fix would look out of order.
-    const isClockSetBack = detection.state.filter.minTimestampMs > nowMs + 2 * MAX_CLOCK_SKEW_MS;
-    if (input.type === 'reset' || isClockSetBack) resetDetector(detection, settings, nowMs);
+    if (input.type === 'reset') {
+      resetDetector(detection, settings, nowMs);
+    } else if (detection.state.filter.minTimestampMs > nowMs + 2 * MAX_CLOCK_SKEW_MS) {
+      const firstFix = input.type === 'fixes' ? input.fixes[0] : undefined;
+      restartAtEarlierTime(detection, settings, firstFix?.timestampMs ?? nowMs);
+    }
     updateAssignment(detection, settings, assignment, nowMs);
 
     if (input.type === 'fixes') applyFixes(detection, settings, input.fixes);

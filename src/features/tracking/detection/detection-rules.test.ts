@@ -210,6 +210,26 @@ describe('gaps', () => {
     expect(listMiles(app)).toEqual([1, 2]);
   });
 
+  test('bridges a slow gap from a moving car to its parking position', async () => {
+    await sendFixes(app, car.drive(1));
+    car.drive(1.5);
+    car.park(20);
+
+    await sendFixes(app, car.park(1));
+
+    expect(listDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(2.5) }]);
+  });
+
+  test('reports a slow gap of over a mile between two parking positions', async () => {
+    await sendFixes(app, car.park(1));
+    car.drive(1.5);
+    car.park(20);
+
+    await sendFixes(app, car.park(1));
+
+    expect(getOpenInterruption(app.services.database)?.distanceMiles).toBeCloseTo(1.5);
+  });
+
   test('does not bridge a gap of over 30 minutes and a mile', async () => {
     await sendFixes(app, car.drive(1));
     car.drive(20);

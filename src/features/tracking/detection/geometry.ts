@@ -1,22 +1,16 @@
 import type { LocationFix } from '@/services/location';
 import { UNITS_PER_MILE } from '@/units/distance';
+import { getHaversineMiles } from '@/units/haversine';
 import { MS_PER_HOUR, MS_PER_SECOND } from '@/units/time';
 
 export const METERS_PER_MILE = UNITS_PER_MILE.km * 1000;
 export const MPS_PER_MPH = METERS_PER_MILE / (MS_PER_HOUR / MS_PER_SECOND);
-export const EARTH_RADIUS_M = 6_371_000;
 
 /** Below this speed the device counts as stationary, so walking does not extend a drive. */
 export const MIN_MOVING_SPEED_MPS = 5 * MPS_PER_MPH;
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** The unrounded haversine distance. */
 export function getDistanceM(from: LocationFix, to: LocationFix): number {
-  const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const lonTerm = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latTerm + lonScale * lonTerm)));
+  return getHaversineMiles(from, to) * METERS_PER_MILE;
 }
 
 export function getElapsedSeconds(from: LocationFix, to: LocationFix): number {

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import { pickDateTime, press, renderApp, resumeApp, typeText } from '@tests/support/render-app';
+import { getJanuaryMs } from '@tests/support/drive-records';
+import { press, renderApp, resumeApp, typeText } from '@tests/support/render-app';
 import { showFixes } from '@tests/support/show-fixes';
 import { startRuntime } from '@tests/support/start-runtime';
-import { createCar } from '@tests/support/tracking-steps';
+import { createCar, listDrives } from '@tests/support/tracking-steps';
 
 test('no prompt appears until the driver taps', async () => {
   const location = createFakeLocation({ access: 'undetermined' });
@@ -64,6 +65,7 @@ describe('after an interruption', () => {
     await showFixes(app, car.park(1));
     car.drive(20);
     await showFixes(app, car.park(1));
+    return app;
   }
 
   test('the driver is told when it began and how far it reached', async () => {
@@ -79,11 +81,25 @@ describe('after an interruption', () => {
 
     await press(/Add the missing drive/);
     await typeText('Distance', '22');
-    await pickDateTime('Started: time', '12:01');
     await press('Save');
 
     expect(screen.getByLabelText('Work miles: 22.0')).toBeVisible();
     expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
+  });
+
+  test('the missing drive takes the times of the gap', async () => {
+    const app = await renderInterruptedApp();
+
+    await press(/Add the missing drive/);
+    await typeText('Distance', '22');
+    await press('Save');
+
+    expect(listDrives(app)).toMatchObject([
+      {
+        startAtMs: expect.closeTo(getJanuaryMs(10, 12, 1), -3),
+        endAtMs: expect.closeTo(getJanuaryMs(10, 12, 41) + 5000, -3),
+      },
+    ]);
   });
 
   test('dismissing hides the banner', async () => {

@@ -19,13 +19,14 @@ import { usePermissions } from './use-permissions';
 import { useTrackingDispatch } from './use-tracking-dispatch';
 import { useTrackingStatus } from './use-tracking-status';
 
-type Problem = PermissionProblem | 'stopped';
+type Problem = PermissionProblem | 'stopped' | 'cannotSave';
 
 const PROBLEM_BANNERS: Record<
   Problem,
   Pick<BannerContent, 'icon' | 'tone'> & { createFix: () => AppThunk<Promise<void>> }
 > = {
   stopped: { icon: 'alert-circle-outline', tone: 'danger', createFix: resumeTracking },
+  cannotSave: { icon: 'alert-circle-outline', tone: 'danger', createFix: resumeTracking },
   servicesOff: { icon: 'location-outline', tone: 'danger', createFix: requestLocationServices },
   locationDenied: { icon: 'location-outline', tone: 'danger', createFix: requestLocationPermission },
   approximate: { icon: 'locate-outline', tone: 'danger', createFix: requestPreciseLocation },
@@ -43,9 +44,10 @@ function useProblemBanners(): BannerContent[] {
   const mode = useAppSelector(selectTrackingMode);
   const permissions = usePermissions();
   const problems: Problem[] = permissions ? listPermissionProblems(permissions, mode) : [];
-  const isStopped = useTrackingStatus().status === 'stopped';
+  const { status } = useTrackingStatus();
+  if (status === 'stopped' || status === 'cannotSave') problems.unshift(status);
 
-  return (isStopped ? (['stopped', ...problems] as const) : problems).map((problem) => {
+  return problems.map((problem) => {
     const { icon, tone, createFix } = PROBLEM_BANNERS[problem];
     return {
       key: `tracking-${problem}`,
@@ -66,7 +68,7 @@ function useInterruptionBanners(): BannerContent[] {
   const [dismissInterruption] = useDismissInterruptionMutation();
   if (!interruption) return [];
 
-  const { startAtMs, distanceMiles } = interruption;
+  const { startAtMs, endAtMs, distanceMiles } = interruption;
   return [
     {
       key: 'tracking-interruption',
@@ -78,7 +80,7 @@ function useInterruptionBanners(): BannerContent[] {
         distance: formatDistance(distanceMiles),
       }),
       actionLabel: t('tracking.banners.interruption.action'),
-      onAction: () => navigation.navigate('DriveForm'),
+      onAction: () => navigation.navigate('DriveForm', { times: { startAtMs, endAtMs } }),
       onDismiss: () => void dismissInterruption(startAtMs),
     },
   ];

@@ -16,6 +16,7 @@ export const tracking = {
     noLocation: 'Not tracking',
     noSignal: 'No GPS signal',
     stopped: 'Tracking stopped',
+    cannotSave: 'Can’t save drives',
   },
   statusDetails: {
     loading: 'Checking…',
@@ -25,11 +26,16 @@ export const tracking = {
     noLocation: 'Needs your location',
     noSignal: 'Still searching',
     stopped: 'Your phone stopped it',
+    cannotSave: 'Storage is full',
   },
   banners: {
+    cannotSave: {
+      message: 'New miles aren’t being saved. Free up some storage on this phone.',
+      action: 'Try again',
+    },
     stopped: {
       message:
-        'Your phone stopped sending locations. If it keeps happening, turn off battery saving for Worthmile.',
+        'Your phone stopped sending locations. If it keeps happening, turn off battery saving for Worthmile and check the date and time.',
       action: 'Restart tracking',
     },
     servicesOff: {

@@ -16,20 +16,26 @@ export const tracking = {
     noLocation: 'Sin registro',
     noSignal: 'Sin señal GPS',
     stopped: 'Registro detenido',
+    cannotSave: 'No se guarda',
   },
   statusDetails: {
     loading: 'Comprobando…',
-    waiting: 'Listo para manejar',
+    waiting: 'Esperando que salgas',
     off: 'No se cuentan millas',
     manualOnly: 'Toca Iniciar al salir',
     noLocation: 'Falta tu ubicación',
     noSignal: 'Buscando señal',
-    stopped: 'Lo paró tu teléfono',
+    stopped: 'Lo detuvo el teléfono',
+    cannotSave: 'Falta espacio',
   },
   banners: {
+    cannotSave: {
+      message: 'Las millas nuevas no se están guardando. Libera espacio en el teléfono.',
+      action: 'Reintentar',
+    },
     stopped: {
       message:
-        'Tu teléfono dejó de enviar la ubicación. Si se repite, quita el ahorro de batería para Worthmile.',
+        'Tu teléfono dejó de enviar la ubicación. Si se repite, quita el ahorro de batería para Worthmile y revisa la fecha y la hora.',
       action: 'Reiniciar el registro',
     },
     servicesOff: {

@@ -3,7 +3,7 @@ export const tracking = {
   categoryLabel: 'İş sürüşünün türü',
   start: 'Başlat',
   stop: 'Durdur',
-  deduction: '{{amount}} indirim',
+  deduction: '{{amount}} vergi indirimi',
   driveSaved: 'Sürüş kaydedildi',
   driveDropped: 'Sürüş {{distance}} altında kaldığı için kaydedilmedi.',
   commandFailed: 'Takip güncellenemedi. Depolama alanını kontrol edip yeniden dene.',
@@ -16,6 +16,7 @@ export const tracking = {
     noLocation: 'Takip yapılmıyor',
     noSignal: 'GPS sinyali yok',
     stopped: 'Takip durdu',
+    cannotSave: 'Kaydedilemiyor',
   },
   statusDetails: {
     loading: 'Kontrol ediliyor…',
@@ -24,11 +25,14 @@ export const tracking = {
     manualOnly: 'Çıkarken Başlat’a dokun',
     noLocation: 'Konumun gerekiyor',
     noSignal: 'Sinyal aranıyor',
-    stopped: 'Telefonun durdurdu',
+    stopped: 'Telefon durdurdu',
+    cannotSave: 'Depolama dolu',
   },
   banners: {
+    cannotSave: { message: 'Yeni sürüşler kaydedilemiyor. Telefonunda yer aç.', action: 'Yeniden dene' },
     stopped: {
-      message: 'Telefonun konum göndermeyi bıraktı. Tekrarlarsa Worthmile için pil tasarrufunu kapat.',
+      message:
+        'Telefonun konum göndermeyi bıraktı. Tekrarlarsa Worthmile için pil tasarrufunu kapat, tarih ve saati kontrol et.',
       action: 'Takibi yeniden başlat',
     },
     servicesOff: { message: 'Telefonun konumu kapalı, sürüşler kaydedilmiyor.', action: 'Konumu aç' },
