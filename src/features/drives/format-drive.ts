@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/units/time';
-import type { Drive, DriveCategory } from './drive';
+import type { Drive } from './drive';
 import { formatCoordinates } from './format-coordinates';
 
 export type DriveBadge = 'recording' | 'locating' | 'edited' | Drive['origin'];
@@ -33,12 +33,6 @@ export function getDriveBadge(drive: Drive, hasGeocoder: boolean): DriveBadge {
   const hasUnresolvedStop = getDriveStops(drive).some((stop) => stop.coordinates && !stop.address);
   if (hasGeocoder && hasUnresolvedStop) return 'locating';
   return drive.status === 'edited' ? 'edited' : drive.origin;
-}
-
-/** The mode and category, as in "Work · Trip", "Work · Other" or "Personal". */
-export function formatDrivePurpose(category: DriveCategory, t: TFunction): string {
-  if (category === 'personal') return t('modes.personal');
-  return `${t('modes.work')} · ${t(category === 'otherBusiness' ? 'drives.otherWork' : `driveCategories.${category}`)}`;
 }
 
 /** An address at known coordinates came from a lookup, unless the driver replaced it. */

@@ -10,7 +10,7 @@ async function openSampleDrives(preview: Preview, t: TFunction): Promise<void> {
 defineScene('drive list, detail and split', async ({ preview, t, capture }) => {
   await openSampleDrives(preview, t);
   await capture('drives-list');
-  await preview.press(`${t('modes.work')} · ${t('driveCategories.trip')}`);
+  await preview.press(`${t('drives.purposes.trip')} · `);
   await capture('drives-detail');
   await preview.press(t('common.edit'));
   await capture('drives-edit');

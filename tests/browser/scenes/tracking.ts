@@ -16,6 +16,9 @@ defineScene('tracking states', async ({ preview, t, capture }) => {
   await preview.selectControl('GPS signal', 'good');
   await preview.clickControl('Lose 20 mi of fixes');
   await capture('tracking-interrupted');
+  await preview.press(t('tracking.banners.interruption.action'));
+  await capture('tracking-missing-drive');
+  await preview.goBack();
   await preview.press(t('modes.off'), 'radio');
   await capture('tracking-off');
   await preview.press(t('tracking.start'));

@@ -10,7 +10,7 @@ import { useServices } from '@/services/services-context';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { Drive } from '../drive';
-import { formatDrivePurpose, formatDriveStops, getDriveBadge } from '../format-drive';
+import { formatDriveStops, getDriveBadge } from '../format-drive';
 import { useDriveDeductionCents } from '../hooks/use-drive-deduction';
 import { BADGE_TONES, CATEGORY_APPEARANCE } from './drive-appearance';
 import { StopMarker } from './StopMarker';
@@ -56,7 +56,7 @@ export const DriveRow = memo(function DriveRow({ drive }: { drive: Drive }): Rea
       <IconTile name={icon} tone={tone} />
       <View style={styles.lines}>
         <SpacedRow gap="sm" style={styles.title}>
-          <AppText variant="label">{`${formatDrivePurpose(drive.category, t)} · ${time}`}</AppText>
+          <AppText variant="label">{`${t(`drives.purposes.${drive.category}`)} · ${time}`}</AppText>
           <AppText variant="label" isTabular style={styles.value}>
             {formatDistance(drive.distanceMiles)}
           </AppText>

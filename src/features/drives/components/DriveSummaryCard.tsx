@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/use-now';
 import { useServices } from '@/services/services-context';
 import { spacing } from '@/theme/metrics';
 import { getDriveDurationMs, type Drive } from '../drive';
-import { formatDrivePurpose, formatDuration, getDriveBadge } from '../format-drive';
+import { formatDuration, getDriveBadge } from '../format-drive';
 import { useDriveDeductionCents } from '../hooks/use-drive-deduction';
 import { BADGE_TONES } from './drive-appearance';
 
@@ -28,7 +28,7 @@ export function DriveSummaryCard({ drive }: { drive: Drive }): ReactNode {
       <View>
         <View style={styles.heading}>
           <AppText variant="label" color="secondaryText">
-            {`${formatDay(drive.localDate, today)} · ${formatDrivePurpose(drive.category, t)}`}
+            {`${formatDay(drive.localDate, today)} · ${t(`drives.purposes.${drive.category}`)}`}
           </AppText>
           <Badge label={t(`drives.badges.${badge}`)} tone={BADGE_TONES[badge]} />
         </View>

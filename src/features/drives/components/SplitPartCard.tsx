@@ -6,7 +6,6 @@ import { PickerField } from '@/components/ui/PickerField';
 import { SpacedRow } from '@/components/ui/Stack';
 import { useFormatter } from '@/hooks/use-formatter';
 import { DRIVE_CATEGORIES, type Drive } from '../drive';
-import { formatDrivePurpose } from '../format-drive';
 import type { SplitFormControl } from '../hooks/use-split-form';
 import { RouteTimeline } from './RouteTimeline';
 
@@ -33,7 +32,7 @@ export function SplitPartCard({ control, order, part }: SplitPartCardProps): Rea
       <RouteTimeline drive={{ ...part, odoStart: null, odoEnd: null }} />
       <PickerField
         label={t(`drives.split.${order}Purpose`)}
-        options={DRIVE_CATEGORIES.map((value) => ({ value, label: formatDrivePurpose(value, t) }))}
+        options={DRIVE_CATEGORIES.map((value) => ({ value, label: t(`drives.purposes.${value}`) }))}
         value={field.value}
         onChange={field.onChange}
       />

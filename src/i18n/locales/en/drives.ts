@@ -3,7 +3,12 @@ export const drives = {
   edit: 'Edit drive',
   reports: 'Mileage report',
   badges: { recording: 'Recording', locating: 'Locating…', edited: 'Edited', auto: 'Auto', manual: 'Manual' },
-  otherWork: 'Other',
+  purposes: {
+    pickup: 'Work · Pickup',
+    trip: 'Work · Trip',
+    otherBusiness: 'Work · Other',
+    personal: 'Personal',
+  },
   noAddress: 'No address',
   inProgress: 'On the road',
   hoursAndMinutes: '{{hours}} hr {{minutes}} min',

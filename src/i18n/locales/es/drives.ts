@@ -9,7 +9,8 @@ export const drives = {
     auto: 'Automático',
     manual: 'Manual',
   },
-  otherWork: 'Otro',
+  // The mode is left out, because it does not fit in a row beside the time.
+  purposes: { pickup: 'Recogida', trip: 'Viaje', otherBusiness: 'Otro trabajo', personal: 'Personal' },
   noAddress: 'Sin dirección',
   inProgress: 'En camino',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
@@ -29,7 +30,7 @@ export const drives = {
   },
   empty: {
     title: 'Aún no hay recorridos',
-    message: 'Aparecen aquí a medida que Worthmile los graba. ¿Faltó alguno? Agrégalo tú.',
+    message: 'Aparecen aquí a medida que Worthmile los registra. ¿Faltó alguno? Agrégalo tú.',
     addManually: 'Anotar un recorrido',
     filteredTitle: 'Ningún recorrido coincide con estos filtros',
     showAll: 'Ver todos los recorridos',
@@ -68,7 +69,7 @@ export const drives = {
     firstDistance: 'Distancia de la primera parte',
     noRoute: 'Este recorrido no tiene ruta guardada. Escribe cuánto habías avanzado.',
     distanceRange: 'Escribe más de 0 y menos de {{total}}.',
-    previewTitle: 'Un recorrido se vuelve dos',
+    previewTitle: 'De un recorrido salen dos',
     previewMessage: 'Verás aquí las dos partes antes de guardar.',
     first: 'Primera parte',
     second: 'Segunda parte',

@@ -9,7 +9,12 @@ export const drives = {
     auto: 'Otomatik',
     manual: 'Elle',
   },
-  otherWork: 'Diğer',
+  purposes: {
+    pickup: 'İş · Almaya gidiş',
+    trip: 'İş · Yolculuk',
+    otherBusiness: 'İş · Diğer',
+    personal: 'Kişisel',
+  },
   noAddress: 'Adres yok',
   inProgress: 'Yolda',
   hoursAndMinutes: '{{hours}} sa {{minutes}} dk',
@@ -29,7 +34,7 @@ export const drives = {
   },
   empty: {
     title: 'Henüz sürüş yok',
-    message: 'Worthmile kaydettikçe sürüşler burada görünür. Kaçan mı oldu? Kendin ekle.',
+    message: 'Worthmile kaydettikçe sürüşler burada görünür. Eksik mi var? Kendin ekle.',
     addManually: 'Geçmiş bir sürüş gir',
     filteredTitle: 'Bu filtrelere uyan sürüş yok',
     showAll: 'Tüm sürüşleri göster',
@@ -75,7 +80,7 @@ export const drives = {
     firstPurpose: 'İlk bölümün amacı',
     secondPurpose: 'İkinci bölümün amacı',
     save: 'İki sürüş olarak kaydet',
-    done: 'İki sürüşe bölündü. Bu, ilki.',
+    done: 'İki sürüşe bölündü. İlk bölümü görüyorsun.',
     tooShort: 'Bölmek için sürüş en az 2 dakika sürmeli. Saatleri değiştirmek için Düzenle’ye dokun.',
   },
 };
