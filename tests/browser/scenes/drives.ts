@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { Preview } from '../preview';
 import { defineScene } from '../define-scene';
+import type { Preview } from '../preview';
 
 async function openSampleDrives(preview: Preview, t: TFunction): Promise<void> {
   await preview.press(t('tabs.drives'), 'tab');
