@@ -38,11 +38,14 @@ defineScene('dashboard with large amounts', async ({ preview, t, capture }) => {
   await addRecord(preview, t, 'earnings', '98765.43');
   await addRecord(preview, t, 'expenses', '12345.67');
   await preview.clickControl('Drive 1 mi');
+  await preview.getText(t('dashboard.thisWeek')).scrollIntoViewIfNeeded();
   await capture('dashboard-large-recording');
   await preview.selectControl('Location', 'whileUsing');
   await preview.selectControl('Precise location', 'off');
   await preview.selectControl('Notifications', 'off');
   await capture('dashboard-large-banners');
+  await preview.press(t('dashboard.showMore', { count: 4 }));
+  await capture('dashboard-every-banner');
   await preview.press(t('tabs.profit'), 'tab');
   await capture('profit-large');
 });

@@ -41,7 +41,7 @@ export function DashboardSummaryCard(): ReactNode {
   const query = useGetPeriodTotalsQuery(getPeriodRange(unit, useToday()), useFocusedQueryOptions());
   return (
     <Card variant="summary" style={styles.card}>
-      <SpacedRow>
+      <SpacedRow style={styles.header}>
         <AppText role="heading" variant="heading">
           {t('tabs.profit')}
         </AppText>
@@ -64,5 +64,6 @@ export function DashboardSummaryCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
+  header: { rowGap: spacing.sm },
   periodControl: { minWidth: 184 },
 });

@@ -6,12 +6,13 @@ import { LinkRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { OfferRow } from '@/features/offers/components/OfferRow';
+import { useFocusedQueryOptions } from '@/hooks/use-focused-query-options';
 import { useListRecentOffersQuery } from '../dashboard-api';
 
 export function RecentOffers(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useListRecentOffersQuery();
+  const query = useListRecentOffersQuery(undefined, useFocusedQueryOptions());
   const offers = query.data;
   if (!offers) return <QueryStatus query={query} />;
   return (

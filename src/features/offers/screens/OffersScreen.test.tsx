@@ -3,9 +3,12 @@ import { SectionList } from 'react-native';
 import { MS_PER_SECOND } from '@/units/time';
 import { answerDialog, openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import { sendReading, startReaderRuntime } from '@tests/support/start-runtime';
+import * as offerFormatting from '../format-offer';
 import { offerApi } from '../offer-api';
 import * as offerRepository from '../offer-repository';
 import { updateCriteria } from '../offer-settings-slice';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderOneOffer() {
   const app = await renderApp(await startReaderRuntime());
@@ -20,6 +23,15 @@ test('lists an offer that is read while the tab is open', async () => {
   expect(screen.getByRole('button', { name: /\$12.00 · DoorDash/ })).toHaveTextContent(
     /Accept8 mi · 20 min\$1.50\/mi12:00 PM · Not marked\$36\/hr/,
   );
+});
+
+test('a new offer renders only its own row', async () => {
+  const app = await renderOneOffer();
+  const formatRoute = jest.spyOn(offerFormatting, 'formatRoute');
+
+  await runAndSettle(() => sendReading(app, { payoutCents: 300 }));
+
+  expect(new Set(formatRoute.mock.calls.map(([offer]) => offer.payoutCents))).toEqual(new Set([300]));
 });
 
 test('filters by verdict', async () => {
