@@ -15,7 +15,7 @@ import { FailedWriteNotice } from './FailedWriteNotice';
 import { ForegroundTasks } from './ForegroundTasks';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { RootNavigator } from './RootNavigator';
-import type { Runtime } from './runtime';
+import type { Runtime, StartOptions } from './runtime';
 import { StartupErrorScreen } from './StartupErrorScreen';
 
 function ThemedApp(): ReactNode {
@@ -48,21 +48,24 @@ function ThemedApp(): ReactNode {
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const [store, setStore] = useState<AppStore | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [startupError, setStartupError] = useState<unknown>(null);
   const startRuntime = useCallback(
-    () => void runtime.start().then(setStore, () => setHasFailed(true)),
+    (options?: StartOptions) => void runtime.start(options).then(setStore, setStartupError),
     [runtime],
   );
 
-  useEffect(startRuntime, [startRuntime]);
+  useEffect(() => startRuntime(), [startRuntime]);
 
   // The splash screen stays up while this renders nothing.
-  if (!store) return hasFailed ? <StartupErrorScreen onRetry={startRuntime} /> : null;
   return (
     <ServicesContext value={runtime.services}>
-      <StoreProvider store={store}>
-        <ThemedApp />
-      </StoreProvider>
+      {store ? (
+        <StoreProvider store={store}>
+          <ThemedApp />
+        </StoreProvider>
+      ) : (
+        startupError !== null && <StartupErrorScreen error={startupError} onRetry={startRuntime} />
+      )}
     </ServicesContext>
   );
 }

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { selectCriteria } from '@/features/offers/offer-settings-slice';
+import { DOUBLE_TAP_WINDOW_MS } from '@/features/onboarding/components/DoubleTapGuard';
 import { setOnboardingStep } from '@/features/onboarding/onboarding-slice';
 import { selectTrackingMode } from '@/features/tracking/tracking-slice';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
 import { launchApp, press, typeText } from '@tests/support/render-app';
+import { advanceTime } from '@tests/support/report-steps';
 import { startRuntime } from '@tests/support/start-runtime';
 
 /** Starts on a phone that has not been asked for any permission, and skips to step `stepNumber`. */
@@ -12,8 +14,10 @@ async function launchAtStep(stepNumber: number, overrides = {}) {
   const location = createFakeLocation({ access: 'undetermined' });
   const notifications = createFakeNotifications({ isGranted: false });
   const app = await launchApp(await startRuntime({ location, notifications, ...overrides }));
-  await press('Get started');
-  for (let step = 2; step < stepNumber; step += 1) await press('Not now');
+  for (let step = 1; step < stepNumber; step += 1) {
+    await press(step === 1 ? 'Get started' : 'Not now');
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  }
   return app;
 }
 
@@ -63,6 +67,27 @@ test('asks for location only after its explanation', async () => {
   await press('Allow location');
 
   expect(services.location.prompts).toEqual(['foreground', 'background']);
+});
+
+test('a double tap does not skip the next step', async () => {
+  await launchAtStep(2);
+
+  await press('Not now');
+  await press('Not now');
+
+  expect(screen.getByRole('button', { name: 'Allow location' })).toBeVisible();
+});
+
+test('a double tap asks for a permission once', async () => {
+  const { services } = await launchAtStep(4);
+  const request = jest
+    .spyOn(services.notifications, 'requestPermission')
+    .mockReturnValue(new Promise(() => {}));
+
+  await press('Allow notifications');
+  await press('Allow notifications');
+
+  expect(request).toHaveBeenCalledTimes(1);
 });
 
 test('starts in the chosen mode', async () => {

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DoubleTapGuard } from '@/features/onboarding/components/DoubleTapGuard';
 import type { StepProps } from '@/features/onboarding/components/StepLayout';
 import { StepProgress } from '@/features/onboarding/components/StepProgress';
 import { finishOnboarding } from '@/features/onboarding/finish-onboarding';
@@ -50,6 +51,7 @@ export function OnboardingNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ ...createStackOptions(theme), title: t('common.appName') }}>
         {steps.map((step, index) => {
           const Step = STEP_COMPONENTS[step];
+          const Guard = index > 0 ? DoubleTapGuard : Fragment;
           const nextStep = steps[index + 1];
           return (
             <Stack.Screen
@@ -59,9 +61,11 @@ export function OnboardingNavigator(): ReactNode {
               listeners={{ focus: () => dispatch(setOnboardingStep(step)) }}
             >
               {({ navigation }) => (
-                <Step
-                  onDone={() => (nextStep ? navigation.navigate(nextStep) : dispatch(finishOnboarding()))}
-                />
+                <Guard>
+                  <Step
+                    onDone={() => (nextStep ? navigation.navigate(nextStep) : dispatch(finishOnboarding()))}
+                  />
+                </Guard>
               )}
             </Stack.Screen>
           );

@@ -1,24 +1,71 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useServices } from '@/services/services-context';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { AppSurface } from './AppSurface';
+import type { StartOptions } from './runtime';
+import { StartupError, type StartupFailure } from './startup-error';
 
-export function StartupErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+const FAILURE_ICONS: Record<StartupFailure, IconName> = {
+  newerVersion: 'arrow-up-circle-outline',
+  failedMigration: 'server-outline',
+  unreadableSettings: 'settings-outline',
+  invalidSettings: 'construct-outline',
+};
+
+interface StartupErrorScreenProps {
+  error: unknown;
+  onRetry: (options?: StartOptions) => void;
+}
+
+export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactNode {
   const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const failure = error instanceof StartupError ? error.failure : null;
+
+  async function confirmReset(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('settings.startup.reset.title'),
+      message: t('settings.startup.reset.message'),
+      confirmLabel: t('settings.startup.reset.confirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onRetry({ resetsInvalidSettings: true });
+  }
+
   return (
     <ThemeProvider preference="system">
       <AppSurface>
-        <StatusMessage
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('errors.startupTitle')}
-          message={t('errors.startupMessage')}
-        >
-          <Button label={t('common.retry')} onPress={onRetry} />
-        </StatusMessage>
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.screen}>
+            <ScrollView contentContainerStyle={styles.content}>
+              <StatusMessage
+                icon={failure ? FAILURE_ICONS[failure] : 'alert-circle-outline'}
+                tone="danger"
+                title={t(failure ? `settings.startup.${failure}.title` : 'errors.startupTitle')}
+                message={t(failure ? `settings.startup.${failure}.message` : 'errors.startupMessage')}
+              >
+                {failure === 'invalidSettings' ? (
+                  <Button label={t('settings.startup.reset.action')} onPress={confirmReset} />
+                ) : (
+                  <Button label={t('common.retry')} onPress={onRetry} />
+                )}
+              </StatusMessage>
+            </ScrollView>
+          </SafeAreaView>
+        </SafeAreaProvider>
       </AppSurface>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+});

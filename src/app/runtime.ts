@@ -1,6 +1,10 @@
-import { prepareDatabase } from '@/database/prepare-database';
+import type { Database } from '@/database/database';
+import { NewerDatabaseError, prepareDatabase } from '@/database/prepare-database';
+import { selectBackupState } from '@/features/backup/backup-slice';
 import { recoverStagedSettings } from '@/features/backup/staged-settings';
 import { selectReadablePlatforms } from '@/features/offers/offer-settings-slice';
+import { selectIsOnboardingComplete } from '@/features/onboarding/onboarding-slice';
+import { getTrackingSession } from '@/features/tracking/tracking-session';
 import { ensureDefaultVehicle } from '@/features/vehicles/vehicle-repository';
 import { i18n } from '@/i18n/i18n';
 import { chooseLanguage } from '@/i18n/languages';
@@ -12,13 +16,19 @@ import {
 } from '@/store/preferences-slice';
 import type { AppThunk, RootState } from '@/store/types';
 import { createStore, type AppStore, type PersistedStore } from './create-store';
+import { StartupError } from './startup-error';
 import { readStoredState, storedStateSchema } from './stored-state';
+
+export interface StartOptions {
+  /** Returns each invalid slice of the stored state to its defaults, instead of failing. */
+  resetsInvalidSettings?: boolean;
+}
 
 /** The database and store. They live outside React, so background tasks run with no screen mounted. */
 export interface Runtime {
   services: Services;
   /** Starts once. After a failure, nothing has been overwritten and the next call tries again. */
-  start(): Promise<AppStore>;
+  start(options?: StartOptions): Promise<AppStore>;
   /** Starts if needed, dispatches `task`, and resolves once its state changes are stored. A failure is reported. */
   runTask(task: AppThunk<unknown>): Promise<void>;
 }
@@ -39,16 +49,34 @@ function observeState<Value>(
   });
 }
 
-async function startApp(services: Services): Promise<PersistedStore> {
+function migrateDatabase(database: Database): void {
+  try {
+    prepareDatabase(database);
+  } catch (error) {
+    throw new StartupError(error instanceof NewerDatabaseError ? 'newerVersion' : 'failedMigration', error);
+  }
+}
+
+/** True from Delete all data until onboarding ends. A fresh install has never applied staged settings. */
+function selectIsStartingOver(state: RootState): boolean {
+  return !selectIsOnboardingComplete(state) && selectBackupState(state).appliedSettingsId !== null;
+}
+
+async function startApp(
+  services: Services,
+  { resetsInvalidSettings = false }: StartOptions = {},
+): Promise<PersistedStore> {
   const deviceLanguage = chooseLanguage(services.getLanguageCodes());
   await i18n.changeLanguage(deviceLanguage);
-  prepareDatabase(services.database);
+  migrateDatabase(services.database);
   const { store, persistor } = await createStore(
     services,
-    await readStoredState(services.stateStorage, deviceLanguage),
+    await readStoredState(services.stateStorage, deviceLanguage, resetsInvalidSettings),
   );
 
   store.dispatch(recoverStagedSettings());
+  // The system can deliver a GPS batch from before the deletion to a new process.
+  if (selectIsStartingOver(store.getState())) getTrackingSession(services).isSuspended = true;
 
   observeState(store, selectIsCrashReportingEnabled, (isEnabled) =>
     services.crashReporter.setEnabled(isEnabled),
@@ -77,8 +105,8 @@ async function startApp(services: Services): Promise<PersistedStore> {
 export function createRuntime(services: Services): Runtime {
   let startup: Promise<PersistedStore> | null = null;
 
-  function startOnce(): Promise<PersistedStore> {
-    startup ??= startApp(services).catch((error: unknown) => {
+  function startOnce(options?: StartOptions): Promise<PersistedStore> {
+    startup ??= startApp(services, options).catch((error: unknown) => {
       startup = null;
       throw error;
     });
@@ -87,7 +115,7 @@ export function createRuntime(services: Services): Runtime {
 
   return {
     services,
-    start: async () => (await startOnce()).store,
+    start: async (options) => (await startOnce(options)).store,
     async runTask(task) {
       const { store, persistor } = await startOnce();
       try {

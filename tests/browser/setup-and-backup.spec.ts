@@ -12,6 +12,15 @@ test('Back returns to the previous onboarding step after a reload', async ({ pre
   await expect(preview.getText('What do you drive?')).toBeVisible();
 });
 
+test('a double tap does not skip an onboarding step', async ({ preview }) => {
+  await preview.startOnboarding();
+  await preview.press('Get started');
+
+  await preview.phone.getByRole('button', { name: 'Not now' }).dblclick({ delay: 50 });
+
+  await expect(preview.getText('Record drives automatically')).toBeVisible();
+});
+
 test('an exported file restores its records', async ({ preview, page }) => {
   await preview.press('Add earnings');
   await preview.getField('Pay before tips').fill('80');

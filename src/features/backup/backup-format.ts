@@ -13,7 +13,7 @@ export const BACKUP_FORMAT = 'worthmile-backup';
 export const BACKUP_VERSION = 1;
 
 /** About twice a full-time driver's export after five years. */
-export const MAX_BACKUP_MEGABYTES = 60;
+export const MAX_BACKUP_MEGABYTES = 55;
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** The exported tables. Each comes after the tables that it refers to. */

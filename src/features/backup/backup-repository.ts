@@ -51,7 +51,8 @@ export function deleteAllRows(database: Database): void {
 
 /** Deleted text stays in free pages and the write-ahead log until both are rewritten. */
 export function eraseDeletedRows(database: Database): void {
-  database.execSync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
+  // VACUUM needs free storage and can fail, so the log is also emptied before it.
+  database.execSync('PRAGMA wal_checkpoint(TRUNCATE); VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
 }
 
 /** The dates of the oldest and newest record, or null if there is none. */

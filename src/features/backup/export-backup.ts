@@ -4,7 +4,7 @@ import type { AppThunk } from '@/store/types';
 import { getLocalDate } from '@/units/time';
 import { backupSettingsSchema, serializeBackup } from './backup-format';
 import { readRecords } from './backup-repository';
-import { recordExport } from './backup-slice';
+import { recordExport, selectBackupState } from './backup-slice';
 
 /** A backup has no tracker state, so a drive in progress is exported as finished, with its miles so far. */
 function finishRecordingDrive(drive: Drive, nowMs: number): Drive {
@@ -24,7 +24,9 @@ export function exportBackup(nowMs: number = Date.now()): AppThunk<Promise<void>
     });
     const today = getLocalDate(nowMs);
     const uri = files.writeCacheFile(`Worthmile-backup-${today}.json`, json);
+    const { appliedSettingsId } = selectBackupState(getState());
     await sharing.shareFile(uri, 'application/json', selectFormatter(getState()).t('backup.export.title'));
-    dispatch(recordExport(today));
+    // A restore or deletion that ended meanwhile has replaced the records that the file holds.
+    if (selectBackupState(getState()).appliedSettingsId === appliedSettingsId) dispatch(recordExport(today));
   };
 }

@@ -15,6 +15,11 @@ export type BackupProblem =
   /** `path` names the first invalid value, as in `drives.12.distanceMiles`. */
   | { cause: 'damaged'; path: string };
 
+/** A later time has no four-digit year. */
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 30);
+/** Far above any amount or distance that the app stores, and low enough that no total overflows. */
+const MAX_QUANTITY = 1e12;
+
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
 const tableSchema = z
@@ -30,7 +35,7 @@ function createTableSchema<Schema extends z.ZodType<object, Record<string, unkno
 }
 
 const backupSchema = z.object({
-  exportedAtMs: z.int(),
+  exportedAtMs: z.int().nonnegative(),
   settings: backupSettingsSchema,
   tables: z.object({
     vehicles: createTableSchema(RECORD_SCHEMAS.vehicles),
@@ -50,6 +55,19 @@ const REFERENCES: { table: TableName; column: string; target: TableName }[] = [
   { table: 'drives', column: 'earningId', target: 'earnings' },
 ];
 
+/** Returns the path of the first number under `node` that is too large to add up or to show as a date, or null. */
+function findOversizedNumber(node: object): string | null {
+  for (const [key, value] of Object.entries(node)) {
+    if (typeof value === 'number') {
+      if (Math.abs(value) > (key.endsWith('AtMs') ? MAX_TIMESTAMP_MS : MAX_QUANTITY)) return key;
+    } else if (typeof value === 'object' && value !== null) {
+      const path = findOversizedNumber(value);
+      if (path !== null) return `${key}.${path}`;
+    }
+  }
+  return null;
+}
+
 /** Returns the path of the first value that contradicts another record, or null. */
 function findInconsistency(records: Records): string | null {
   const idsByTable = new Map(
@@ -68,7 +86,8 @@ function findInconsistency(records: Records): string | null {
   const offerIds = records.earnings.flatMap(({ offerId }) => offerId ?? []);
   if (new Set(offerIds).size !== offerIds.length) return 'earnings.offerId';
   if (records.drives.some(({ status }) => status === 'recording')) return 'drives.status';
-  return records.vehicles.filter(({ isDefault }) => isDefault).length === 1 ? null : 'vehicles.isDefault';
+  const defaultVehicles = records.vehicles.filter(({ isDefault }) => isDefault);
+  return defaultVehicles.length === 1 && !defaultVehicles[0]?.isArchived ? null : 'vehicles.isDefault';
 }
 
 /** Validates a whole backup file. It touches no stored data. */
@@ -93,6 +112,6 @@ export function parseBackup(text: string): Backup | BackupProblem {
     };
   }
   const { exportedAtMs, settings, tables: records } = result.data;
-  const path = findInconsistency(records);
+  const path = findOversizedNumber({ exportedAtMs, settings, ...records }) ?? findInconsistency(records);
   return path === null ? { exportedAtMs, settings, records } : { cause: 'damaged', path };
 }

@@ -12,6 +12,17 @@ import { deleteAllRows, eraseDeletedRows, insertRecords } from './backup-reposit
 import { backupStateSchema } from './backup-slice';
 import { replaceSettings, stageSettings, type StagedSettings } from './staged-settings';
 
+/** Runs a step whose failure must not hide whether the data was replaced. A failure is only reported. */
+function runFollowUp(step: () => unknown): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { crashReporter }) => {
+    try {
+      await step();
+    } catch (error) {
+      crashReporter.capture(error);
+    }
+  };
+}
+
 /** Replaces every record and the settings, or nothing. `insertRows` fills the emptied tables. */
 function replaceData(settings: StagedSettings, insertRows: () => void): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
@@ -23,7 +34,7 @@ function replaceData(settings: StagedSettings, insertRows: () => void): AppThunk
         stageSettings(database, settings);
       });
     } catch (error) {
-      await dispatch(resumeTracking());
+      await dispatch(runFollowUp(() => dispatch(resumeTracking())));
       throw error;
     }
     dispatch(replaceSettings(settings));
@@ -31,6 +42,7 @@ function replaceData(settings: StagedSettings, insertRows: () => void): AppThunk
   };
 }
 
+/** Rejects only if nothing was replaced. */
 export function restoreBackup({ exportedAtMs, settings, records }: Backup): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, createId }) => {
     const slices = {
@@ -43,7 +55,8 @@ export function restoreBackup({ exportedAtMs, settings, records }: Backup): AppT
       },
     };
     await dispatch(replaceData({ resetsOtherSlices: false, slices }, () => insertRecords(database, records)));
-    await dispatch(resumeTracking());
+    // If this fails, the next return to the foreground applies the tracking settings.
+    await dispatch(runFollowUp(() => dispatch(resumeTracking())));
   };
 }
 
@@ -65,7 +78,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     await dispatch(
       replaceData({ resetsOtherSlices: true, slices }, () => ensureDefaultVehicle(database, vehicle)),
     );
-    offerReader?.resetSettings();
-    eraseDeletedRows(database);
+    await dispatch(runFollowUp(() => offerReader?.resetSettings()));
+    await dispatch(runFollowUp(() => eraseDeletedRows(database)));
   };
 }

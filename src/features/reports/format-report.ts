@@ -1,4 +1,4 @@
-import type { Vehicle } from '@/features/vehicles/vehicle';
+import { formatVehicleDescription, type Vehicle } from '@/features/vehicles/vehicle';
 import type { Formatter } from '@/i18n/formatter';
 import type { DateRange } from '@/units/period';
 import type { Report } from './load-report';
@@ -27,9 +27,8 @@ export function formatReading(
   return miles === null ? MISSING_VALUE : `${isTyped ? '' : CALCULATED_MARK}${formatNumber(miles, [1, 1])}`;
 }
 
-export function describeVehicle({ name, year, make, model, plate }: Vehicle): string {
-  const description = [year, make, model].filter(Boolean).join(' ');
-  return [name, description, plate].filter(Boolean).join(' · ');
+export function describeVehicle(vehicle: Vehicle): string {
+  return [vehicle.name, formatVehicleDescription(vehicle)].filter(Boolean).join(' · ');
 }
 
 /** Keeps digits and Latin letters, accented ones included, which every file system and mail app accepts. */

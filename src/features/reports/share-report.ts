@@ -1,6 +1,7 @@
 import { selectCustomRates } from '@/features/deduction/deduction-slice';
 import { createFormatter } from '@/i18n/formatter';
 import type { Language } from '@/i18n/languages';
+import { rejectAfterTimeout } from '@/services/reject-after-timeout';
 import { selectFormatter } from '@/store/preferences-slice';
 import type { AppThunk } from '@/store/types';
 import { getLocalDate, MS_PER_MINUTE } from '@/units/time';
@@ -22,13 +23,6 @@ interface ShareReportOptions {
   /** Aborting discards the PDF, and the share sheet stays closed. */
   signal: AbortSignal;
   onProgress: (progress: ReportProgress) => void;
-}
-
-function rejectAfterTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`Printing exceeded timeoutMs ${timeoutMs}`)), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /** Creates the PDF and opens the share sheet. */
@@ -54,7 +48,8 @@ export function shareReport({
       pageWidthPoints: PAPER_POINTS.width,
       pageHeightPoints: PAPER_POINTS.height,
     };
-    const uri = await rejectAfterTimeout(pdf.printToFile(request, signal), PRINT_TIMEOUT_MS);
+    const timeoutError = new Error(`Printing exceeded timeoutMs ${PRINT_TIMEOUT_MS}`);
+    const uri = await rejectAfterTimeout(pdf.printToFile(request, signal), PRINT_TIMEOUT_MS, timeoutError);
     if (uri === null) return;
 
     onProgress({ step: 'sharing' });

@@ -27,3 +27,23 @@ defineScene('app settings', async ({ preview, t, capture }) => {
   await chooser.setFiles('package.json');
   await capture('settings-restore-error');
 });
+
+defineScene('start-up failures', async ({ preview, t, capture }) => {
+  const { page } = preview;
+  // The preview logs each failed start.
+  await page.addInitScript(() => void (console.error = () => {}));
+
+  async function restartWithStoredState(storedText: string): Promise<void> {
+    await page.evaluate((text) => localStorage.setItem('persist:state', text), storedText);
+    await page.reload();
+  }
+
+  await restartWithStoredState(JSON.stringify({ _persist: '{"version":2}' }));
+  await preview.getText(t('settings.startup.newerVersion.title')).waitFor();
+  await capture('startup-newer-version');
+  await restartWithStoredState('{');
+  await preview.getText(t('settings.startup.invalidSettings.title')).waitFor();
+  await capture('startup-invalid-settings');
+  await preview.press(t('settings.startup.reset.action'));
+  await capture('startup-reset-settings');
+});

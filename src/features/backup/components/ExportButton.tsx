@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useBusyTask } from '@/hooks/use-busy-task';
 import { useSave } from '@/hooks/use-save';
 import { useAppDispatch } from '@/store/hooks';
 import { exportBackup } from '../export-backup';
-import { useBusyTask } from '../hooks/use-busy-task';
 
 export function ExportButton({ label }: { label: string }): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSnackbar } from '@/components/ui/Snackbar';
+import { useBusyTask } from '@/hooks/use-busy-task';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
@@ -8,7 +9,6 @@ import { useAppDispatch } from '@/store/hooks';
 import { MAX_BACKUP_MEGABYTES, TABLE_NAMES, type Backup } from '../backup-format';
 import { readBackupFile } from '../read-backup-file';
 import { restoreBackup } from '../replace-data';
-import { useBusyTask } from './use-busy-task';
 
 interface Restore {
   isBusy: boolean;

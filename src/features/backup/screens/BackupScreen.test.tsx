@@ -1,18 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { exportText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
 import { addExpense } from '@tests/support/records';
 import { answerDialog, press, renderApp } from '@tests/support/render-app';
 import { startReaderRuntime } from '@tests/support/start-runtime';
 import { readRecords } from '../backup-repository';
-
-async function pickBackup(text: string) {
-  const app = await renderApp();
-  app.services.files.setPickedFile(text);
-  await press('Settings');
-  await press(/Export and restore/);
-  await press('Choose a backup file');
-  return app;
-}
 
 test('shows what a backup holds before restoring it', async () => {
   const { services } = await pickBackup(await exportText(await startRuntimeWithHistory()));

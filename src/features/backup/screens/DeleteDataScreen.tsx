@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Explainer } from '@/components/ui/Explainer';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { useBusyTask } from '@/hooks/use-busy-task';
 import { useConfirmedDelete } from '@/hooks/use-confirmed-delete';
 import { useAppDispatch } from '@/store/hooks';
 import { ExportButton } from '../components/ExportButton';
-import { useBusyTask } from '../hooks/use-busy-task';
 import { deleteAllData } from '../replace-data';
 
 export function DeleteDataScreen(): ReactNode {

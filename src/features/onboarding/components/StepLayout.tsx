@@ -16,6 +16,8 @@ interface StepLayoutProps {
   points?: ExplainerPoint[];
   children?: ReactNode;
   actionLabel: string;
+  /** Disables both buttons while the action runs. */
+  isBusy?: boolean;
   onAction: () => void;
   skipLabel?: string;
   onSkip: () => void;
@@ -28,6 +30,7 @@ export function StepLayout({
   points = [],
   children,
   actionLabel,
+  isBusy,
   onAction,
   skipLabel,
   onSkip,
@@ -37,8 +40,13 @@ export function StepLayout({
     <ScrollScreen
       footer={
         <>
-          <Button label={actionLabel} onPress={onAction} />
-          <Button label={skipLabel ?? t('common.notNow')} variant="text" onPress={onSkip} />
+          <Button label={actionLabel} isBusy={isBusy} onPress={onAction} />
+          <Button
+            label={skipLabel ?? t('common.notNow')}
+            variant="text"
+            isDisabled={isBusy}
+            onPress={onSkip}
+          />
         </>
       }
     >

@@ -4,6 +4,7 @@ import { SegmentedField } from '@/components/ui/SegmentedField';
 import { requestLocationPermission } from '@/features/tracking/permission-requests';
 import { setTrackingMode } from '@/features/tracking/tracking-commands';
 import { selectTrackingMode, TRACKING_MODES } from '@/features/tracking/tracking-slice';
+import { useBusyTask } from '@/hooks/use-busy-task';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { RouteIllustration } from '../components/StepIllustrations';
 import { StepLayout, type StepProps } from '../components/StepLayout';
@@ -13,6 +14,7 @@ const MODE_ICONS = { work: 'briefcase-outline', personal: 'person-outline', off:
 export function LocationStep({ onDone }: StepProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [isBusy, runTask] = useBusyTask();
   return (
     <StepLayout
       illustration={<RouteIllustration />}
@@ -24,7 +26,8 @@ export function LocationStep({ onDone }: StepProps): ReactNode {
         detail: t(`onboarding.location.${mode}`),
       }))}
       actionLabel={t('onboarding.location.allow')}
-      onAction={() => dispatch(requestLocationPermission()).finally(onDone)}
+      isBusy={isBusy}
+      onAction={() => runTask(() => dispatch(requestLocationPermission()).finally(onDone))}
       onSkip={onDone}
     >
       <SegmentedField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_APPEARANCE } from '@/features/drives/components/drive-appearance';
 import { WORK_CATEGORIES } from '@/features/drives/drive';
 import { requestNotificationPermission } from '@/features/tracking/permission-requests';
+import { useBusyTask } from '@/hooks/use-busy-task';
 import { useAppDispatch } from '@/store/hooks';
 import { NotificationIllustration } from '../components/StepIllustrations';
 import { StepLayout, type StepProps } from '../components/StepLayout';
@@ -10,6 +11,7 @@ import { StepLayout, type StepProps } from '../components/StepLayout';
 export function NotificationsStep({ onDone }: StepProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [isBusy, runTask] = useBusyTask();
   return (
     <StepLayout
       illustration={<NotificationIllustration />}
@@ -21,7 +23,8 @@ export function NotificationsStep({ onDone }: StepProps): ReactNode {
         detail: t(`onboarding.notifications.${category}`),
       }))}
       actionLabel={t('onboarding.notifications.allow')}
-      onAction={() => dispatch(requestNotificationPermission()).finally(onDone)}
+      isBusy={isBusy}
+      onAction={() => runTask(() => dispatch(requestNotificationPermission()).finally(onDone))}
       onSkip={onDone}
     />
   );

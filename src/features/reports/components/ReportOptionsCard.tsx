@@ -4,6 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/PickerField';
 import { Column } from '@/components/ui/Stack';
+import { createVehicleOptions } from '@/features/vehicles/vehicle';
 import { useListVehiclesQuery } from '@/features/vehicles/vehicle-api';
 import { useFormatter } from '@/hooks/use-formatter';
 import { spacing } from '@/theme/metrics';
@@ -28,10 +29,7 @@ export function ReportOptionsCard({ options, onChange }: ReportOptionsCardProps)
       <Column style={styles.picker}>
         <PickerField<string | null>
           label={t('reports.vehicle')}
-          options={[
-            { value: null, label: t('reports.allVehicles') },
-            ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[{ value: null, label: t('reports.allVehicles') }, ...createVehicleOptions(vehicles)]}
           value={options.vehicleId}
           onChange={(vehicleId) => onChange({ ...options, vehicleId })}
         />

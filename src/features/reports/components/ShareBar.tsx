@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { Column } from '@/components/ui/Stack';
 import type { Language } from '@/i18n/languages';
-import { spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 import { useShareReport } from '../hooks/use-share-report';
 import type { ReportFilter } from '../report-filter';
 
@@ -21,35 +18,27 @@ interface ShareBarProps {
 /** The screen's main action. It stays below the scrolling options, and shows the progress. */
 export function ShareBar({ filter, language }: ShareBarProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const { progress, hasFailed, startSharing } = useShareReport();
 
   return (
-    <Column
-      gap="sm"
-      aria-live="polite"
-      style={[styles.bar, { borderColor: colors.border, paddingBottom: insets.bottom + spacing.md }]}
-    >
-      {progress && (
-        <AppText variant="control" isCentered>
-          {progress.step === 'printing'
-            ? t('reports.share.printing', { pageCount: progress.pageCount })
-            : t(`reports.share.${progress.step}`)}
-        </AppText>
-      )}
-      {hasFailed && <FieldError message={t('reports.share.failed')} />}
-      <Button
-        icon="share-outline"
-        label={t('reports.share.action')}
-        isBusy={progress !== null}
-        isDisabled={filter === null}
-        onPress={() => filter && startSharing(filter, language)}
-      />
-    </Column>
+    <PinnedFooter>
+      <Column gap="sm" aria-live="polite">
+        {progress && (
+          <AppText variant="control" isCentered>
+            {progress.step === 'printing'
+              ? t('reports.share.printing', { pageCount: progress.pageCount })
+              : t(`reports.share.${progress.step}`)}
+          </AppText>
+        )}
+        {hasFailed && <FieldError message={t('reports.share.failed')} />}
+        <Button
+          icon="share-outline"
+          label={t('reports.share.action')}
+          isBusy={progress !== null}
+          isDisabled={filter === null}
+          onPress={() => filter && startSharing(filter, language)}
+        />
+      </Column>
+    </PinnedFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-});

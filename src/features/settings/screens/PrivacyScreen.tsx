@@ -4,6 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { Explainer, type ExplainerPoint } from '@/components/ui/Explainer';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { Footnote } from '@/components/ui/SectionHeader';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsCrashReportingEnabled, updatePreferences } from '@/store/preferences-slice';
@@ -42,6 +43,7 @@ export function PrivacyScreen(): ReactNode {
           },
         ]}
       />
+      <Footnote>{t('settings.privacy.ipAddressNote')}</Footnote>
       <ListCard>
         <SwitchRow
           title={t('settings.privacy.crashTitle')}

@@ -20,7 +20,7 @@ export const onboarding = {
     odometer: 'Odómetro actual',
   },
   location: {
-    headline: 'Registra recorridos automáticamente',
+    headline: 'Tus recorridos se registran solos',
     message:
       'Worthmile usa tu ubicación para detectar y medir recorridos, incluso con la app cerrada. Cuando el teléfono pregunte, permítela siempre.',
     work: 'Los recorridos cuentan para tu deducción.',

@@ -16,6 +16,34 @@ export const settings = {
   kilometersHint: 'Las tarifas fiscales y el informe PDF siguen en millas.',
   theme: 'Tema',
   themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  startup: {
+    newerVersion: {
+      title: 'Actualiza Worthmile',
+      message:
+        'Una versión más reciente guardó tus datos y esta no puede leerlos. No se cambió nada. Actualiza Worthmile en tu tienda de apps, sin desinstalarla.',
+    },
+    failedMigration: {
+      title: 'No se pudieron preparar tus registros',
+      message:
+        'Puede que tu teléfono no tenga espacio. No se perdió nada. Libera espacio e inténtalo de nuevo. No desinstales Worthmile, porque se borrarían tus registros.',
+    },
+    unreadableSettings: {
+      title: 'No se pudieron leer tus ajustes',
+      message: 'No se cambió ni se eliminó nada. Inténtalo de nuevo. Si sigue pasando, reinicia el teléfono.',
+    },
+    invalidSettings: {
+      title: 'Tus ajustes están dañados',
+      message:
+        'Tus recorridos, ofertas, ingresos, gastos y vehículos están a salvo. Restablece los ajustes dañados para abrir Worthmile.',
+    },
+    reset: {
+      action: 'Restablecer ajustes dañados',
+      title: '¿Restablecer los ajustes dañados?',
+      message:
+        'Vuelven a sus valores iniciales y tus registros se conservan. Después, revisa el modo de registro, tus metas de ofertas y las tarifas de deducción.',
+      confirm: 'Restablecer',
+    },
+  },
   privacy: {
     headline: 'Tus registros se quedan en tu teléfono',
     message:
@@ -29,6 +57,7 @@ export const settings = {
     flagDetail: 'Worthmile descarga un archivo pequeño para ver si Premium es gratis. No envía tus datos.',
     filesTitle: 'Archivos que compartes',
     filesDetail: 'Un informe o una copia solo va adonde tú lo envíes.',
+    ipAddressNote: 'Como en cualquier conexión a internet, el servicio que responde ve tu dirección IP.',
     crashTitle: 'Permitir informes de fallas',
     crashDetail: 'Esta versión no envía ninguno. Si otra lo hace, respetará este ajuste.',
   },

@@ -1,0 +1,248 @@
+import { screen } from '@testing-library/react-native';
+import { createRuntime } from '@/app/runtime';
+import type { Backup } from '@/features/backup/backup-format';
+import { readRecords } from '@/features/backup/backup-repository';
+import { parseBackup } from '@/features/backup/parse-backup';
+import { restoreBackup } from '@/features/backup/replace-data';
+import { selectCriteria, updateCriteria } from '@/features/offers/offer-settings-slice';
+import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
+import { updatePreferences } from '@/store/preferences-slice';
+import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
+import { exportText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { addEarning } from '@tests/support/records';
+import { answerDialog, launchApp, press, renderApp, runAndSettle, typeText } from '@tests/support/render-app';
+import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
+
+const STORAGE_KEY = 'persist:state';
+const SAVE_FAILED_MESSAGE = 'Couldn’t save. Free up some storage and try again.';
+
+/** A phone on which the driver has finished onboarding and earned $80 today. */
+async function startUsedRuntime() {
+  const app = await startRuntime();
+  app.store.dispatch(completeOnboarding());
+  addEarning(app.services.database, { amountCents: 8000 });
+  return app;
+}
+
+function launchProcess(services: FakeServices) {
+  return launchApp({ services, runtime: createRuntime(services) } as TestRuntime);
+}
+
+/** Stops the database file from growing, so that a large write fails with SQLITE_FULL. */
+function fillDisk({ database }: FakeServices) {
+  database.execSync('PRAGMA max_page_count = 1');
+}
+
+function expectOriginalProfit() {
+  expect(screen.getByLabelText('Profit: $80.00')).toBeVisible();
+}
+
+describe('a full disk', () => {
+  test('is reported when a setting cannot be stored', async () => {
+    const { store, services } = await renderApp();
+    jest.spyOn(services.stateStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    await runAndSettle(() => store.dispatch(updatePreferences({ theme: 'dark' })));
+
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+  });
+
+  test('is reported when a record cannot be stored, and the form keeps its text', async () => {
+    const { services } = await renderApp();
+    await press('Add earnings');
+    await typeText('Pay before tips', '80');
+    services.database.execSync('PRAGMA query_only = ON');
+
+    await press('Save earnings');
+
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+    expect(screen.getByLabelText('Pay before tips')).toHaveDisplayValue('80');
+  });
+
+  test('is reported when an export cannot be written, which does not count as a backup', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.files, 'writeCacheFile').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    await press('Settings');
+    await press(/Export and restore/);
+
+    await press('Export a backup');
+
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+    expect(screen.getByText('Never')).toBeVisible();
+  });
+
+  test('is reported when a restore does not fit, and the records stay', async () => {
+    const source = await startRuntime();
+    addEarning(source.services.database, { note: 'x'.repeat(1_000_000) });
+    const app = await pickBackup(await exportText(source), await startUsedRuntime());
+    const records = readRecords(app.services.database);
+    fillDisk(app.services);
+
+    await answerDialog(app, true);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/your data is unchanged. Free up some storage/);
+    expect(readRecords(app.services.database)).toEqual(records);
+  });
+});
+
+describe('a failed read of the stored state', () => {
+  async function launchWithFailedRead() {
+    const { services } = await startUsedRuntime();
+    jest.spyOn(services.stateStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+    await launchProcess(services);
+  }
+
+  test('is named', async () => {
+    await launchWithFailedRead();
+
+    expect(screen.getByText('Couldn’t read your settings')).toBeVisible();
+  });
+
+  test('loses nothing on a retry', async () => {
+    await launchWithFailedRead();
+
+    await press('Try again');
+
+    expectOriginalProfit();
+  });
+});
+
+describe('invalid stored state', () => {
+  async function launchWithStoredText(editText: (text: string) => string) {
+    const { services, store } = await startUsedRuntime();
+    store.dispatch(updateCriteria({ minPerHourCents: 2500 }));
+    await services.stateStorage.setItem(
+      STORAGE_KEY,
+      editText(await services.stateStorage.getItem(STORAGE_KEY)),
+    );
+    const app = await launchProcess(services);
+    await press('Reset damaged settings');
+    return app;
+  }
+
+  test('stays as it is if the driver declines the reset', async () => {
+    const app = await launchWithStoredText(() => '{"preferences":');
+
+    await answerDialog(app, false);
+
+    expect(await app.services.stateStorage.getItem(STORAGE_KEY)).toBe('{"preferences":');
+  });
+
+  test.each(['{"preferences":', 'null', '{}'])('%s is reset, and the records stay', async (storedText) => {
+    const app = await launchWithStoredText(() => storedText);
+
+    await answerDialog(app, true);
+
+    expectOriginalProfit();
+  });
+
+  test('does not return at the start after a reset', async () => {
+    const app = await launchWithStoredText(() => '{"preferences":');
+    await answerDialog(app, true);
+    screen.unmount();
+
+    await launchProcess(app.services);
+
+    expectOriginalProfit();
+  });
+
+  test('keeps its valid slices through a reset', async () => {
+    const app = await launchWithStoredText((text) => text.replace('system', 'sepia'));
+
+    await answerDialog(app, true);
+
+    expect(selectCriteria((await app.runtime.start()).getState()).minPerHourCents).toBe(2500);
+  });
+});
+
+describe('a failed migration', () => {
+  async function launchWithFailedMigration() {
+    const services = await createFakeServices();
+    fillDisk(services);
+    return launchProcess(services);
+  }
+
+  test('is named', async () => {
+    await launchWithFailedMigration();
+
+    expect(screen.getByText('Couldn’t prepare your records')).toBeVisible();
+  });
+
+  test('runs again on a retry', async () => {
+    const { services } = await launchWithFailedMigration();
+    services.database.execSync('PRAGMA max_page_count = 1000');
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
+  });
+});
+
+describe('data from a newer version', () => {
+  test('asks for an update and leaves the database as it is', async () => {
+    const { services } = await startUsedRuntime();
+    const { database } = services;
+    database.execSync('PRAGMA user_version = 99');
+    const records = readRecords(database);
+
+    await launchProcess(services);
+
+    expect(screen.getByText('Update Worthmile')).toBeVisible();
+    expect(readRecords(database)).toEqual(records);
+  });
+
+  test('asks for an update instead of offering to reset the settings', async () => {
+    const services = await createFakeServices();
+    await services.stateStorage.setItem(STORAGE_KEY, '{"preferences":"7","_persist":"{\\"version\\":2}"}');
+
+    await launchProcess(services);
+
+    expect(screen.getByText('Update Worthmile')).toBeVisible();
+  });
+});
+
+describe('process death during a restore', () => {
+  async function createSpanishBackup() {
+    const source = await startRuntime();
+    source.store.dispatch(updatePreferences({ language: 'es' }));
+    addEarning(source.services.database, { amountCents: 1500 });
+    return parseBackup(await exportText(source)) as Backup;
+  }
+
+  test('before the commit leaves the earlier records and settings', async () => {
+    const { store, services } = await startUsedRuntime();
+    // SQLite rolls an unfinished transaction back, so aborting its last statement leaves the same file.
+    services.database.execSync(
+      "CREATE TRIGGER abortRestore BEFORE INSERT ON stagedSettings BEGIN SELECT RAISE(ABORT, 'killed'); END",
+    );
+    await expect(store.dispatch(restoreBackup(await createSpanishBackup()))).rejects.toThrow('killed');
+
+    await launchProcess({ ...services });
+
+    expectOriginalProfit();
+  });
+
+  test("after the commit gives the backup's records and settings", async () => {
+    const { store, services } = await startUsedRuntime();
+    const write = jest.spyOn(services.stateStorage, 'setItem').mockResolvedValue(undefined);
+    await store.dispatch(restoreBackup(await createSpanishBackup()));
+    write.mockRestore();
+
+    await launchProcess({ ...services });
+
+    expect(screen.getByLabelText('Ganancia: $15.00')).toBeVisible();
+  });
+});
+
+test('a restore that is committed is not shown as failed if tracking cannot resume', async () => {
+  const app = await pickBackup(await exportText(await startRuntimeWithHistory()));
+  jest.spyOn(app.services.notifications, 'showOngoing').mockRejectedValue(new Error('No channel'));
+
+  await answerDialog(app, true);
+
+  expect(readRecords(app.services.database).drives).toHaveLength(3);
+  expect(screen.queryByText(/your data is unchanged/)).toBeNull();
+});
