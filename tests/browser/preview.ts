@@ -42,7 +42,10 @@ export class Preview {
   }
 }
 
-/** Opens the preview with no data and onboarding skipped. A console error or warning, or an uncaught exception fails the test. */
+/** Sample history ends at the current time, so a fixed start gives the same screens on any day. */
+const START_TIME = new Date('2027-01-20T22:00:00-08:00');
+
+/** Opens the preview with no data and onboarding skipped. Any console error, warning or exception fails the test. */
 export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page }, provide) => {
     const errors: string[] = [];
@@ -51,6 +54,7 @@ export const test = base.extend<{ preview: Preview }>({
       'console',
       (message) => ['error', 'warning'].includes(message.type()) && errors.push(message.text()),
     );
+    await page.clock.setSystemTime(START_TIME);
     await page.goto('/');
     const preview = new Preview(page);
     await preview.clickControl('Skip onboarding');
