@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { exportText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
 import { addExpense } from '@tests/support/records';
-import { answerDialog, press, renderApp } from '@tests/support/render-app';
+import { answerDialog, openTab, press, renderApp } from '@tests/support/render-app';
 import { startReaderRuntime } from '@tests/support/start-runtime';
 import { readRecords } from '../backup-repository';
 
@@ -43,4 +43,26 @@ test('the reminder leads to an export', async () => {
   expect(app.services.sharing.sharedFiles).toMatchObject([
     { uri: 'file:///cache/Worthmile-backup-2027-01-10.json' },
   ]);
+});
+
+test('every tab opens after restoring values that are valid but implausible', async () => {
+  const source = await startRuntimeWithHistory();
+  source.services.database.execSync(`
+    UPDATE vehicles SET name = '', year = -1;
+    UPDATE drives SET startLat = 500, startLon = NULL, startAddress = NULL, endAtMs = 0, distanceMiles = 1e12;
+    UPDATE drives SET localDate = '9999-12-31', endAtMs = NULL WHERE rowid = 1;
+    UPDATE offers SET payoutCents = NULL, miles = 0, minutes = NULL, verdict = 'accept', receivedAtMs = -1e14;
+    UPDATE expenses SET amountCents = 1e12, spentAtMs = 2e14;
+    UPDATE earnings SET localDate = '0001-01-01';
+  `);
+  const app = await pickBackup(await exportText(source));
+  await answerDialog(app, true);
+  screen.unmount();
+  await renderApp(app);
+
+  for (const tab of ['Drives', 'Offers', 'Expenses', 'Profit', 'Dashboard']) {
+    await openTab(tab);
+
+    expect(screen.queryByText(/Something went wrong|Couldn’t load|NaN|Infinity|Invalid Date/)).toBeNull();
+  }
 });
