@@ -40,7 +40,7 @@ export const backup = {
     damaged: 'La copia tiene un valor faltante o no válido ({{path}}). Elige una que no se haya editado.',
   },
   delete: {
-    title: 'Eliminar todo',
+    title: 'Eliminar todos los datos',
     headline: 'Empieza desde cero',
     message:
       'No hay copia en ningún servidor: lo que elimines se pierde para siempre si no lo exportas antes.',
