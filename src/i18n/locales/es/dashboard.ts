@@ -9,8 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} aviso más',
   showMore_other: '{{count}} avisos más',
   showFewer: 'Ver menos',
-  odometerBanner: 'Tu registro de millas aún no tiene lectura del odómetro.',
+  odometerBanner: 'Falta la lectura del odómetro.',
   addReading: 'Agregar una lectura',
-  readerBanner: 'Mira si conviene cada oferta en cuanto llega.',
+  readerBanner: 'Mira si conviene cada oferta.',
   restartReader: 'Reiniciarla',
 };

@@ -9,8 +9,8 @@ export const dashboard = {
   showMore_one: '{{count}} uyarı daha',
   showMore_other: '{{count}} uyarı daha',
   showFewer: 'Daha az göster',
-  odometerBanner: 'Mil kaydında henüz sayaç değeri yok.',
+  odometerBanner: 'Mil kaydında sayaç değeri yok.',
   addReading: 'Sayaç değeri ekle',
-  readerBanner: 'Her teklifin sonucunu geldiği anda gör.',
+  readerBanner: 'Her teklifin sonucunu anında gör.',
   restartReader: 'Yeniden başlat',
 };

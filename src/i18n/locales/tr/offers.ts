@@ -1,12 +1,12 @@
 export const offers = {
   verdicts: { accept: 'Kabul et', borderline: 'Sınırda', decline: 'Reddet', incomplete: 'Eksik' },
   decisions: { accepted: 'Kabul ettim', declined: 'Reddettim', unknown: 'Belirsiz' },
-  decisionSummaries: { accepted: 'Kabul ettin', declined: 'Reddettin', unknown: 'İşaretlenmedi' },
+  decisionSummaries: { accepted: 'Kabul ettin', declined: 'Reddettin', unknown: 'Belirsiz' },
   reasons: {
     bothMet: 'İki hedefini de karşılıyor',
     lowPerDistance: 'Saatlik iyi, {{perDistance}} düşük',
     lowPerHour: 'Saatlik düşük, {{perDistance}} iyi',
-    neitherMet: 'Hem saatlik hem {{perDistance}} düşük',
+    neitherMet: 'Saatlik ve {{perDistance}} düşük',
     noPayout: 'Sonuç için ödeme gerekli',
     noDistance: 'Sonuç için mesafe gerekli',
     noTime: 'Sonuç için süre gerekli',
