@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { getPeriodRange } from '@/units/period';
 import { getLocalDate, MS_PER_HOUR } from '@/units/time';
-import { addDrive, addEarning, addExpense } from '@tests/support/records';
+import { storeDrive } from '@tests/support/drive-records';
+import { addEarning, addExpense } from '@tests/support/records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { setTimeZone } from '@tests/support/time-zone';
 import { profitApi } from './profit-api';
@@ -39,7 +40,7 @@ function checkHistories(checkHistory) {
       for (const { offsetMs, amountCents, tipsCents, expenseCents, eighthsOfMile } of events) {
         addEarning(database, { earnedAtMs: boundaryMs + offsetMs, amountCents, tipsCents });
         addExpense(database, { spentAtMs: boundaryMs + offsetMs, amountCents: expenseCents });
-        addDrive(database, { startAtMs: boundaryMs + offsetMs, distanceMiles: eighthsOfMile / 8 });
+        storeDrive(app, { startAtMs: boundaryMs + offsetMs, distanceMiles: eighthsOfMile / 8 });
       }
       await checkHistory({ ...app, database, date: getLocalDate(boundaryMs + events[0].offsetMs) });
     }),

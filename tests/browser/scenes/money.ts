@@ -1,12 +1,13 @@
-import { dragRowLeft } from '../money-steps';
 import { defineScene } from '../define-scene';
+import { dragRowLeft } from '../money-steps';
 
 defineScene('money expenses', async ({ preview, t, capture }) => {
   await preview.press(t('tabs.expenses'), 'tab');
   await capture('expenses-empty');
   await preview.clickControl('Load sample history');
   await capture('expenses-list');
-  await dragRowLeft(preview.phone.getByRole('button', { name: '$' }).nth(1), 170);
+  // The drag starts on the row's padding. A phone ends the press when a swipe starts, but a browser keeps it dimmed.
+  await dragRowLeft(preview.phone.getByRole('button', { name: '$' }).nth(1).locator('..'), 170);
   await capture('expenses-swipe');
   await preview.page.mouse.up();
   await preview.getText(t('common.undo')).waitFor();

@@ -52,7 +52,7 @@ defineScene('dashboard with large amounts', async ({ preview, t, capture }) => {
 
 defineScene('profit with one loss', async ({ preview, t, capture }) => {
   // A Monday, so that the week has one point.
-  await setClock(preview, '2027-01-11T09:30-08:00');
+  await setClock(preview, '2027-01-25T09:30-08:00');
   await addRecord(preview, t, 'expenses', '45250.75');
   await preview.press(t('tabs.profit'), 'tab');
   await capture('profit-one-point');

@@ -1,22 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addDrive, addEarning, addExpense } from '@tests/support/records';
+import { storeDrive } from '@tests/support/drive-records';
+import { addEarning, addExpense } from '@tests/support/records';
 import { openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 
 const MONDAY_MS = new Date(2027, 0, 4, 18).getTime();
 
-async function openProfit(addRecords = (_database) => {}) {
+async function openProfit(addRecords = (_app) => {}) {
   const app = await startRuntime();
-  addRecords(app.services.database);
+  addRecords(app);
   await renderApp(app);
   await openTab('Profit');
 }
 
-function addWeek(database) {
+function addWeek(app) {
+  const { database } = app.services;
   addEarning(database, { earnedAtMs: MONDAY_MS, amountCents: 8000, tipsCents: 2000 });
   addExpense(database, { amountCents: 3000 });
-  addDrive(database, { startAtMs: MONDAY_MS, distanceMiles: 35, category: 'pickup' });
-  addDrive(database, { distanceMiles: 50, category: 'personal' });
+  storeDrive(app, { startAtMs: MONDAY_MS, distanceMiles: 35, category: 'pickup' });
+  storeDrive(app, { distanceMiles: 50, category: 'personal' });
 }
 
 test('profit counts tips and leaves out the deduction', async () => {
@@ -74,7 +76,7 @@ test('a touch past the last point shows today, not a future date', async () => {
 });
 
 test('a chart with only losses opens on the largest loss', async () => {
-  await openProfit((database) => addExpense(database, { amountCents: 3000 }));
+  await openProfit(({ services }) => addExpense(services.database, { amountCents: 3000 }));
 
   expect(screen.getByText('Sun, Jan 10 · −$30.00')).toBeVisible();
 });
