@@ -2,6 +2,9 @@ import type { TFunction } from 'i18next';
 import { defineScene } from '../define-scene';
 import type { Preview } from '../preview';
 
+/** Late enough in a week that its figures and chart are typical. */
+const SATURDAY_EVENING = '2027-01-30T22:00-08:00';
+
 /** Starts and ends on the Dashboard. */
 async function addRecord(
   preview: Preview,
@@ -21,6 +24,7 @@ async function setClock({ page }: Preview, isoTime: string): Promise<void> {
 }
 
 defineScene('dashboard', async ({ preview, t, capture }) => {
+  await setClock(preview, SATURDAY_EVENING);
   await capture('dashboard-empty');
   await preview.press(t('dashboard.showMore', { count: 1 }));
   await capture('dashboard-banners');
@@ -69,6 +73,7 @@ defineScene('profit on a daylight saving day', async ({ preview, t, capture }) =
 });
 
 defineScene('profit', async ({ preview, t, capture }) => {
+  await setClock(preview, SATURDAY_EVENING);
   await preview.press(t('tabs.profit'), 'tab');
   await capture('profit-empty');
   await preview.clickControl('Load sample history');
