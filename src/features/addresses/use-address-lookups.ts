@@ -20,6 +20,7 @@ export function useAddressLookups(): void {
 
   useEffect(() => {
     if (!hasPendingAddress) return;
+    void dispatch(resolvePendingAddresses());
     const timer = setInterval(() => void dispatch(resolvePendingAddresses()), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, hasPendingAddress]);

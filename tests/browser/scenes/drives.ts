@@ -80,4 +80,8 @@ defineScene('vehicles and odometer', async ({ preview, t, capture }) => {
   await capture('vehicles-detail');
   await preview.press(t('common.edit'));
   await capture('vehicles-edit');
+  await preview.press(t('vehicles.remove.archive.button'));
+  await capture('vehicles-archive');
+  await preview.press(new RegExp(`^${t('vehicles.remove.archive.confirm')}$`));
+  await capture('vehicles-detail-archived');
 });

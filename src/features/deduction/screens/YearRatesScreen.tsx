@@ -50,7 +50,14 @@ export function YearRatesScreen({ route }: StaticScreenProps<{ year: string }>):
   }
 
   return (
-    <ScrollScreen>
+    <ScrollScreen
+      footer={
+        <Button
+          label={t(source === 'default' ? 'deduction.form.confirm' : 'common.save')}
+          onPress={saveRates}
+        />
+      }
+    >
       <ListCard>
         <ListRow
           {...RATE_SOURCE_APPEARANCE[source]}
@@ -60,10 +67,6 @@ export function YearRatesScreen({ route }: StaticScreenProps<{ year: string }>):
       </ListCard>
       <RateFields control={control} />
       <Footnote>{t('deduction.form.effect', { year })}</Footnote>
-      <Button
-        label={t(source === 'default' ? 'deduction.form.confirm' : 'common.save')}
-        onPress={saveRates}
-      />
       {source === 'custom' && year in IRS_RATES && (
         <Button
           variant="secondary"

@@ -9,44 +9,65 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/services/services-context';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+import { useLargeText } from '@/theme/use-large-text';
 import type { Drive } from '../drive';
 import { formatDriveStops, getDriveBadge } from '../format-drive';
 import { useDriveDeductionCents } from '../hooks/use-drive-deduction';
 import { BADGE_TONES, CATEGORY_APPEARANCE } from './drive-appearance';
 import { StopMarker } from './StopMarker';
 
-interface StopLineProps {
-  isEnd: boolean;
-  address: string;
-  value: string | null;
-  valueColor: ColorName;
+function StopLine({ isEnd, address }: { isEnd: boolean; address: string }): ReactNode {
+  return (
+    <Row style={styles.stop}>
+      <StopMarker isEnd={isEnd} size={8} />
+      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        {address}
+      </AppText>
+    </Row>
+  );
 }
 
-function StopLine({ isEnd, address, value, valueColor }: StopLineProps): ReactNode {
+function RowValue({ color, text }: { color: ColorName; text: string }): ReactNode {
   return (
-    <SpacedRow gap="sm">
-      <Row style={styles.stop}>
-        <StopMarker isEnd={isEnd} size={8} />
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {address}
-        </AppText>
-      </Row>
-      {value !== null && (
-        <AppText variant="caption" color={valueColor} isTabular style={styles.value}>
-          {value}
-        </AppText>
-      )}
-    </SpacedRow>
+    <AppText variant="caption" color={color} isTabular style={styles.value}>
+      {text}
+    </AppText>
+  );
+}
+
+/** Each address has a value beside it. At a large font scale, the values follow both addresses. */
+function DriveDetails({ drive }: { drive: Drive }): ReactNode {
+  const { geocoder } = useServices();
+  const { t, formatMoney } = useFormatter();
+  const isLargeText = useLargeText();
+  const deductionCents = useDriveDeductionCents(drive);
+  const [startAddress, endAddress] = formatDriveStops(drive, t);
+  const badge = getDriveBadge(drive, geocoder !== null);
+  const deductionValue = deductionCents !== null && (
+    <RowValue color="success" text={formatMoney(deductionCents)} />
+  );
+  const badgeValue = <RowValue color={BADGE_TONES[badge]} text={t(`drives.badges.${badge}`)} />;
+
+  return (
+    <>
+      <SpacedRow gap="sm">
+        <StopLine isEnd={false} address={startAddress} />
+        {!isLargeText && deductionValue}
+      </SpacedRow>
+      <SpacedRow gap="sm">
+        <StopLine isEnd address={endAddress} />
+        <Row gap="sm" style={isLargeText && styles.stackedValues}>
+          {isLargeText && deductionValue}
+          {badgeValue}
+        </Row>
+      </SpacedRow>
+    </>
   );
 }
 
 export const DriveRow = memo(function DriveRow({ drive }: { drive: Drive }): ReactNode {
   const navigation = useNavigation();
-  const { geocoder } = useServices();
-  const { t, formatDistance, formatMoney, formatTime } = useFormatter();
-  const deductionCents = useDriveDeductionCents(drive);
-  const [startAddress, endAddress] = formatDriveStops(drive, t);
-  const badge = getDriveBadge(drive, geocoder !== null);
+  const { t, formatDistance, formatTime } = useFormatter();
   const { icon, tone } = CATEGORY_APPEARANCE[drive.category];
   // No-break spaces keep "6:43 PM" on one line when the title wraps.
   const time = formatTime(drive.startAtMs).replaceAll(' ', '\u00a0');
@@ -61,18 +82,7 @@ export const DriveRow = memo(function DriveRow({ drive }: { drive: Drive }): Rea
             {formatDistance(drive.distanceMiles)}
           </AppText>
         </SpacedRow>
-        <StopLine
-          isEnd={false}
-          address={startAddress}
-          value={deductionCents === null ? null : formatMoney(deductionCents)}
-          valueColor="success"
-        />
-        <StopLine
-          isEnd
-          address={endAddress}
-          value={t(`drives.badges.${badge}`)}
-          valueColor={BADGE_TONES[badge]}
-        />
+        <DriveDetails drive={drive} />
       </View>
     </Touchable>
   );
@@ -84,4 +94,5 @@ const styles = StyleSheet.create({
   title: { alignItems: 'flex-start' },
   stop: { flexShrink: 1, gap: 6 },
   value: { flexShrink: 0 },
+  stackedValues: { flexWrap: 'wrap', rowGap: 0 },
 });

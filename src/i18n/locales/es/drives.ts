@@ -75,7 +75,7 @@ export const drives = {
     second: 'Segunda parte',
     firstPurpose: 'Motivo de la primera parte',
     secondPurpose: 'Motivo de la segunda parte',
-    save: 'Guardar como dos recorridos',
+    save: 'Dividir en dos',
     done: 'Se dividió en dos recorridos. Este es el primero.',
     tooShort: 'Para dividirlo, debe durar al menos 2 minutos. Toca Editar para cambiar las horas.',
   },

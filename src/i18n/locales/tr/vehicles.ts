@@ -48,7 +48,7 @@ export const vehicles = {
     title: 'Sayaç geçmişi',
     manualOnly: 'Senin girdiklerin',
     sources: { manual: 'Sayaç değeri', drive: 'Sürüş' },
-    from: 'önce {{reading}}',
+    from: 'başlangıç {{reading}}',
     lower: 'Önceki değerden düşük',
     emptyTitle: 'Henüz sayaç değeri yok',
     emptyMessage: 'Göstergedeki sayıyı ekle. Sonraki her sürüşün başlangıç ve bitiş değeri olur.',
