@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { getJanuaryMs, storeDrive, storeVehicle } from '@tests/support/drive-records';
 import { openTab, press, renderApp } from '@tests/support/render-app';
 import { showFixes } from '@tests/support/show-fixes';
@@ -6,6 +7,12 @@ import { startRuntime } from '@tests/support/start-runtime';
 import { createCar } from '@tests/support/tracking-steps';
 
 const COORDINATES = { startLat: 30.2672, startLon: -97.7431, endLat: 30.3, endLon: -97.7 };
+
+const setFontScale = (fontScale: number) =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+// React Native's Jest preset has a font scale of 2.
+beforeEach(() => setFontScale(1));
 
 async function renderDrives(drives, overrides = {}) {
   const app = await startRuntime(overrides);
@@ -28,6 +35,14 @@ test('shows the mode, category, miles, addresses, deduction and badge of a drive
   await renderDrives([{ startAddress: '18 Ansel Ct', endAddress: '610 Verro St' }]);
 
   expect(listRows()[0]).toHaveTextContent(/Work · Trip · 9:00 AM10.0 mi18 Ansel Ct\$7.25610 Verro StAuto/);
+});
+
+test('keeps the two addresses together at a large font scale', async () => {
+  setFontScale(2);
+
+  await renderDrives([{ startAddress: '18 Ansel Ct', endAddress: '610 Verro St' }]);
+
+  expect(listRows()[0]).toHaveTextContent(/18 Ansel Ct610 Verro St\$7.25Auto/);
 });
 
 test('totals each day without its personal miles', async () => {
