@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 import { z } from 'zod';
 
 const APPLICATION_ID = 'app.worthmile';
@@ -115,4 +116,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Expo's plugins always add push notifications and background fetch on iOS, and the app uses neither. */
+function removeUnusedCapabilities(baseConfig: ExpoConfig): ExpoConfig {
+  const configWithoutPush = withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+  return withInfoPlist(configWithoutPush, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
+}
+
+export default removeUnusedCapabilities(config);
