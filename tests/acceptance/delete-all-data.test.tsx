@@ -5,7 +5,7 @@ import { exportBackup } from '@/features/backup/export-backup';
 import { deleteAllData } from '@/features/backup/replace-data';
 import { selectHasPremium } from '@/features/subscription/entitlement-slice';
 import { createFakePdf } from '@dev/fakes/fake-pdf';
-import { addDrive } from '@tests/support/records';
+import { storeDrive } from '@tests/support/drive-records';
 import { answerDialog, launchApp, press, renderApp, runAndSettle } from '@tests/support/render-app';
 import { advanceTime, openReports } from '@tests/support/report-steps';
 import { showFixes } from '@tests/support/show-fixes';
@@ -68,7 +68,7 @@ test.each([
   ['fails', () => Promise.reject(new TypeError('Network request failed'))],
 ])('an address lookup in flight that %s writes nothing', async (_outcome, respond) => {
   const app = await startRuntime();
-  addDrive(app.services.database, { startLat: 30.3, startLon: -97.7 });
+  storeDrive(app, { startLat: 30.3, startLon: -97.7 });
   const reverse = jest
     .spyOn(app.services.geocoder!, 'reverse')
     .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)).then(respond));
@@ -99,7 +99,7 @@ test('an export in flight leaves no file and no export date', async () => {
 test('a PDF in flight leaves no file and opens no share sheet', async () => {
   const app = await startRuntime({ pdf: createFakePdf(5000) });
   setPremiumStatus(app, 'active');
-  addDrive(app.services.database, { distanceMiles: 10 });
+  storeDrive(app, { distanceMiles: 10 });
   await openReports(app);
   await press('Generate PDF');
   await screen.findByText('Creating 2 pages…');

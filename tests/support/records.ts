@@ -1,11 +1,8 @@
 import type { Database } from '@/database/database';
-import { createBlankDrive, type Drive } from '@/features/drives/drive';
-import { saveDrive } from '@/features/drives/drive-repository';
 import type { Earning } from '@/features/earnings/earning';
 import { saveEarning } from '@/features/earnings/earning-repository';
 import type { Expense } from '@/features/expenses/expense';
 import { saveExpense } from '@/features/expenses/expense-repository';
-import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
 import { getLocalDate } from '@/units/time';
 
 const MORNING_MS = new Date(2027, 0, 10, 9).getTime();
@@ -55,15 +52,4 @@ export function addExpense(database: Database, { spentAtMs = Date.now(), ...fiel
     database,
     buildExpense({ id: crypto.randomUUID(), localDate: getLocalDate(spentAtMs), spentAtMs, ...fields }),
   );
-}
-
-export function addDrive(
-  database: Database,
-  { startAtMs = Date.now() - 600_000, ...fields }: Partial<Drive>,
-) {
-  saveDrive(database, {
-    ...createBlankDrive(crypto.randomUUID(), getDefaultVehicle(database).id, startAtMs),
-    category: 'trip',
-    ...fields,
-  });
 }

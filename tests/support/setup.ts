@@ -1,4 +1,5 @@
 import { mockAppState } from './app-state';
+import { setFontScale } from './font-scale';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -34,3 +35,6 @@ beforeEach(() => {
 });
 
 beforeEach(mockAppState);
+
+// React Native's preset has a font scale of 2.
+beforeEach(() => setFontScale(1));

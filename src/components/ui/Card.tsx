@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -27,7 +27,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card style={styles.listCard}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider />}
           {child}
         </Fragment>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { PinnedFooter } from './PinnedFooter';
 import { ScrollScreen } from './Screen';
 
 interface RecordFormScreenProps {
@@ -20,16 +21,21 @@ export function RecordFormScreen({
 }: RecordFormScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollScreen footer={<Button label={t(`${recordType}.form.save`)} onPress={onSave} />}>
-      {children}
-      {onDelete && (
-        <Button
-          label={t(`${recordType}.form.delete`)}
-          icon="trash-outline"
-          variant="destructive"
-          onPress={onDelete}
-        />
-      )}
-    </ScrollScreen>
+    <>
+      <ScrollScreen>
+        {children}
+        {onDelete && (
+          <Button
+            label={t(`${recordType}.form.delete`)}
+            icon="trash-outline"
+            variant="destructive"
+            onPress={onDelete}
+          />
+        )}
+      </ScrollScreen>
+      <PinnedFooter>
+        <Button label={t(`${recordType}.form.save`)} onPress={onSave} />
+      </PinnedFooter>
+    </>
   );
 }

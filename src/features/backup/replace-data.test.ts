@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { selectHasReaderConsent } from '@/features/offers/offer-settings-slice';
 import { selectLanguage, updatePreferences } from '@/store/preferences-slice';
 import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
-import { addDrive, addEarning, addExpense } from '@tests/support/records';
+import { storeDrive } from '@tests/support/drive-records';
+import { addEarning, addExpense } from '@tests/support/records';
 import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 import { TABLE_NAMES, type Backup } from './backup-format';
 import { readRecords } from './backup-repository';
@@ -34,7 +35,7 @@ test('export, delete all and restore gives identical records', () => {
       for (const [index, { note, startAddress, cents, miles }] of events.entries()) {
         addEarning(database, { id: `earning-${index}`, note, amountCents: cents });
         addExpense(database, { note, amountCents: cents });
-        addDrive(database, { note, startAddress, distanceMiles: miles, earningId: `earning-${index}` });
+        storeDrive(app, { note, startAddress, distanceMiles: miles, earningId: `earning-${index}` });
       }
       const tables = dumpTables(database);
       const backup = await exportAndParse(app);
@@ -54,7 +55,7 @@ test('an export has neither track points nor the entitlement', async () => {
 
 test('a drive in progress is exported as finished', async () => {
   const app = await startRuntime();
-  addDrive(app.services.database, { status: 'recording', endAtMs: null });
+  storeDrive(app, { status: 'recording', endAtMs: null });
 
   expect((await exportAndParse(app)).records.drives).toMatchObject([
     { status: 'finished', endAtMs: Date.now() },
@@ -118,8 +119,9 @@ describe('restore', () => {
 
 describe('delete all data', () => {
   test('leaves no deleted text in the database file', async () => {
-    const { store, services } = await startRuntime();
-    addDrive(services.database, { startAddress: '418 Tindle Rd' });
+    const app = await startRuntime();
+    const { store, services } = app;
+    storeDrive(app, { startAddress: '418 Tindle Rd' });
 
     await store.dispatch(deleteAllData());
 

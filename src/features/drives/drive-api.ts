@@ -8,7 +8,7 @@ import {
   type DriveFilter,
   type DrivePage,
 } from './drive-list';
-import { deleteDrive, getDrive } from './drive-repository';
+import { deleteDrive, findOverlappingDrive, getDrive, type DriveSpan } from './drive-repository';
 import { assertDriveIsFinished, linkEarning, saveDriveChanges, type DriveChanges } from './edit-drive';
 import type { DriveSplit, RouteProgress } from './split-drive';
 import { getRouteProgress, saveDriveSplit } from './split-repository';
@@ -28,6 +28,9 @@ export const driveApi = recordsApi.injectEndpoints({
       queryFn: (id, api) => runQuery(api, ({ database }) => getDrive(database, id)),
       // Deleting an earning clears the drive's link to it.
       providesTags: ['Drive', 'Earning'],
+    }),
+    findOverlappingDrive: build.query<Drive | null, DriveSpan>({
+      queryFn: (span, api) => runQuery(api, ({ database }) => findOverlappingDrive(database, span)),
     }),
     getRouteProgress: build.query<RouteProgress | null, { driveId: string; timestampMs: number }>({
       queryFn: ({ driveId, timestampMs }, api) =>
@@ -73,6 +76,7 @@ export const driveApi = recordsApi.injectEndpoints({
 export const {
   useListDrivesInfiniteQuery,
   useGetDriveQuery,
+  useLazyFindOverlappingDriveQuery,
   useGetRouteProgressQuery,
   useSaveDriveChangesMutation,
   useLinkEarningMutation,

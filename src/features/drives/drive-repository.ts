@@ -1,7 +1,7 @@
 import { upsertRow, type Database, type SqlRow } from '@/database/database';
 import { recalculateOdometer } from '@/features/vehicles/odometer-chain';
 import type { DateRange } from '@/units/period';
-import type { LocalDate } from '@/units/time';
+import { MS_PER_HOUR, type LocalDate } from '@/units/time';
 import type { Drive, DriveCategory } from './drive';
 
 export function convertDriveRow(row: SqlRow<Drive>): Drive {
@@ -42,6 +42,24 @@ export function deleteDrive(database: Database, id: string): void {
   if (!stored) return;
   database.runSync('DELETE FROM drives WHERE id = ?', [id]);
   recalculateOdometer(database, [stored]);
+}
+
+export type DriveSpan = Pick<Drive, 'id' | 'vehicleId' | 'startAtMs' | 'endAtMs'>;
+
+/** Bounds the index range that `findOverlappingDrive` reads. */
+const MAX_OVERLAP_LOOKBACK_MS = 24 * MS_PER_HOUR;
+
+/** Returns another finished drive of the same vehicle that was under way during `span`. */
+export function findOverlappingDrive(
+  database: Database,
+  { id, vehicleId, startAtMs, endAtMs }: DriveSpan,
+): Drive | null {
+  const row = database.getFirstSync<SqlRow<Drive>>(
+    `SELECT * FROM drives WHERE vehicleId = ? AND startAtMs > ? AND startAtMs < ? AND endAtMs > ?
+       AND id != ? AND status != 'recording' LIMIT 1`,
+    [vehicleId, startAtMs - MAX_OVERLAP_LOOKBACK_MS, endAtMs ?? startAtMs, startAtMs, id],
+  );
+  return row && convertDriveRow(row);
 }
 
 export interface DailyMiles {

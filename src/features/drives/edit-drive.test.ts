@@ -51,3 +51,15 @@ test.each([
 
   expect(result.error?.message).toBe('Drive active is still recording');
 });
+
+test('reports a typed start that takes the odometer past a later reading', async () => {
+  const app = await startRuntime();
+  const drive = storeDrive(app, { startAtMs: getJanuaryMs(2), distanceMiles: 180 });
+  storeReading(app, 50_000, getJanuaryMs(5));
+
+  expect(saveDriveChanges(app.services.database, drive, { odoStart: 49_900 })).toEqual({
+    miles: 50_000,
+    previousMiles: 50_080,
+    isLater: true,
+  });
+});

@@ -1,5 +1,5 @@
 import type { Database } from '@/database/database';
-import { findLowerReading, type LowerReading } from '@/features/vehicles/lower-reading';
+import { findOdometerDecrease, type LowerReading } from '@/features/vehicles/lower-reading';
 import { getLocalDate } from '@/units/time';
 import type { Drive } from './drive';
 import { getDrive, saveDrive } from './drive-repository';
@@ -71,7 +71,7 @@ export function saveDriveChanges(
     getFirstTypedOdometer(stored) === typedMiles;
   return typedMiles === null || isSameReading
     ? null
-    : findLowerReading(database, changed, changed.id, typedMiles);
+    : findOdometerDecrease(database, changed, changed.id, typedMiles);
 }
 
 /** A link says nothing about the drive itself, so its status stays. Call it inside a transaction. */

@@ -8,6 +8,8 @@ const DISPLAY_TOLERANCE_MILES = 0.05;
 export interface LowerReading {
   miles: number;
   previousMiles: number;
+  /** Set if `miles` is a later manual reading, which the saved value would exceed. */
+  isLater?: true;
 }
 
 /** Compares `miles`, which the stored record `recordId` holds at `position`, with the value before it. */
@@ -21,6 +23,27 @@ export function findLowerReading(
   return previousMiles !== null && miles < previousMiles - DISPLAY_TOLERANCE_MILES
     ? { miles, previousMiles }
     : null;
+}
+
+/** Checks the typed value at `position`, and then the first manual reading after it. */
+export function findOdometerDecrease(
+  database: Database,
+  position: LogPosition,
+  recordId: string,
+  miles: number,
+): LowerReading | null {
+  const lowerReading = findLowerReading(database, position, recordId, miles);
+  if (lowerReading) return lowerReading;
+  const { vehicleId, startAtMs } = position;
+  const next = database.getFirstSync<{ id: string; recordedAtMs: number; miles: number }>(
+    `SELECT id, recordedAtMs, miles FROM odometerReadings WHERE vehicleId = ? AND recordedAtMs > ?
+     ORDER BY recordedAtMs, id LIMIT 1`,
+    [vehicleId, startAtMs],
+  );
+  const laterReading =
+    next &&
+    findLowerReading(database, { vehicleId, startAtMs: next.recordedAtMs, id: '' }, next.id, next.miles);
+  return laterReading && { ...laterReading, isLater: true };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { upsertRow, type Database } from '@/database/database';
 import { getLocalDate } from '@/units/time';
-import { findLowerReading, type LowerReading } from './lower-reading';
+import { findOdometerDecrease, type LowerReading } from './lower-reading';
 import { getOdometerBefore, recalculateOdometer, type LogPosition } from './odometer-chain';
 import { createBlankReading, type OdometerReading } from './vehicle';
 
@@ -49,7 +49,7 @@ export function saveReadingChanges(
   const changed = { ...reading, ...changes, localDate };
   saveOdometerReading(database, changed);
   if (changes.miles === undefined && changes.recordedAtMs === undefined) return null;
-  return findLowerReading(database, getReadingPosition(changed), changed.id, changed.miles);
+  return findOdometerDecrease(database, getReadingPosition(changed), changed.id, changed.miles);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { EntitlementStatus } from '@/features/subscription/entitlement-slice';
-import type { Preview } from '../preview';
 import { defineScene } from '../define-scene';
+import type { Preview } from '../preview';
 
 async function openPaywall(preview: Preview, t: TFunction, status: EntitlementStatus): Promise<void> {
   await preview.selectControl('Premium', status);

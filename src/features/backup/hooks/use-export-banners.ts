@@ -13,7 +13,9 @@ export function useExportBanners(): BannerContent[] {
   const dispatch = useAppDispatch();
   const today = useToday();
   const backupState = useAppSelector(selectBackupState);
-  const { data: recordDates } = useGetRecordDateRangeQuery();
+  const { data: recordDates } = useGetRecordDateRangeQuery(undefined, {
+    selectFromResult: ({ data }) => ({ data }),
+  });
   if (!recordDates || !isExportDue(recordDates, backupState)) return [];
   return [
     {

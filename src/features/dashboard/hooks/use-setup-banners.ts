@@ -2,17 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { BannerContent } from '@/components/ui/Banner';
 import { useReaderState } from '@/features/offers/hooks/use-reader-state';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { dismissBanner, selectDismissedBannerKeys } from '../dashboard-slice';
 import { useSetupProgress } from './use-setup-progress';
 
 /** Banners for a stopped offer reader and for optional set-up that the driver skipped. */
 export function useSetupBanners(): BannerContent[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const readerState = useReaderState();
-  const dismissedKeys = useAppSelector(selectDismissedBannerKeys);
   const progress = useSetupProgress();
   const banners: BannerContent[] = [];
 
@@ -34,7 +30,6 @@ export function useSetupBanners(): BannerContent[] {
       message: t('dashboard.readerBanner'),
       actionLabel: t('reader.setUp'),
       onAction: () => navigation.navigate('OfferReader'),
-      onDismiss: () => dispatch(dismissBanner('readerOff')),
     });
   }
   if (progress?.hasOdometer === false) {
@@ -45,8 +40,7 @@ export function useSetupBanners(): BannerContent[] {
       message: t('dashboard.odometerBanner'),
       actionLabel: t('dashboard.addReading'),
       onAction: () => navigation.navigate('ReadingForm', { vehicleId: progress.defaultVehicleId }),
-      onDismiss: () => dispatch(dismissBanner('odometer')),
     });
   }
-  return banners.filter(({ key }) => !dismissedKeys.includes(key));
+  return banners;
 }

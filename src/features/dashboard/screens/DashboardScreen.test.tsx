@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeNotifications } from '@dev/fakes/fake-notifications';
 import { addEarning } from '@tests/support/records';
 import { press, renderApp, resumeApp, runAndSettle, typeText } from '@tests/support/render-app';
 import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
@@ -50,6 +51,15 @@ test('shows one banner until the driver asks for the rest', async () => {
   await press('1 more notice');
 
   expect(screen.getByText('Add a reading')).toBeVisible();
+});
+
+test('the notifications banner can be dismissed', async () => {
+  await renderApp(await startRuntime({ notifications: createFakeNotifications({ isGranted: false }) }));
+  expect(screen.getByText('2 more notices')).toBeVisible();
+
+  await press('Dismiss');
+
+  expect(screen.getByText('1 more notice')).toBeVisible();
 });
 
 test('a dismissed set-up banner stays away after a restart', async () => {

@@ -12,7 +12,8 @@ import {
   getEndForNewStart,
   type DriveInput,
 } from '../drive-form-schemas';
-import type { DriveChanges } from '../edit-drive';
+import { applyDriveChanges, type DriveChanges } from '../edit-drive';
+import { useOverlapConfirmation } from './use-overlap-confirmation';
 
 export type DriveFormControl = Control<DriveInput, unknown, DriveChanges>;
 
@@ -20,6 +21,7 @@ export type DriveFormControl = Control<DriveInput, unknown, DriveChanges>;
 export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDrive: () => void } {
   const formatter = useFormatter();
   const save = useOdometerSave();
+  const confirmOverlap = useOverlapConfirmation();
   const [saveChanges] = useSaveDriveChangesMutation();
   const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } = useSchemaForm(
     createDriveFormSchema(formatter, drive),
@@ -53,6 +55,8 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
   );
 
   const saveDrive = handleSubmit(async (changes) => {
+    const hasNewSpan = 'startAtMs' in changes || 'endAtMs' in changes || 'vehicleId' in changes;
+    if (hasNewSpan && !(await confirmOverlap(applyDriveChanges(drive, changes)))) return;
     if (await save((isLowerConfirmed) => saveChanges({ drive, changes, isLowerConfirmed }).unwrap()))
       closeForm();
   });

@@ -1,18 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { getJanuaryMs, storeDrive, storeVehicle } from '@tests/support/drive-records';
+import { setFontScale } from '@tests/support/font-scale';
 import { openTab, press, renderApp } from '@tests/support/render-app';
 import { showFixes } from '@tests/support/show-fixes';
 import { startRuntime } from '@tests/support/start-runtime';
 import { createCar } from '@tests/support/tracking-steps';
 
 const COORDINATES = { startLat: 30.2672, startLon: -97.7431, endLat: 30.3, endLon: -97.7 };
-
-const setFontScale = (fontScale: number) =>
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-
-// React Native's Jest preset has a font scale of 2.
-beforeEach(() => setFontScale(1));
 
 async function renderDrives(drives, overrides = {}) {
   const app = await startRuntime(overrides);

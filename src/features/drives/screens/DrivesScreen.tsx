@@ -1,11 +1,12 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/Button';
-import { GroupedList } from '@/components/ui/GroupedList';
+import { getVisiblePages, GroupedList } from '@/components/ui/GroupedList';
 import { TabScreen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useListVehiclesQuery } from '@/features/vehicles/vehicle-api';
+import { useTabQueryOptions } from '@/hooks/use-tab-query-options';
 import { DriveFilters } from '../components/DriveFilters';
 import { DriveRow } from '../components/DriveRow';
 import { useListDrivesInfiniteQuery } from '../drive-api';
@@ -25,10 +26,8 @@ export function DrivesScreen({ header }: { header: ReactNode }): ReactNode {
     vehicleId: vehicles.find(({ id }) => id === chosenFilter.vehicleId)?.id ?? null,
   };
   const isFiltered = filter.mode !== null || filter.vehicleId !== null;
-  // Behind another tab, GPS batches must not read the list again. Under a drive's screen it keeps its loaded pages.
-  const isTabSelected = useNavigationState(({ index, routes }) => routes[index]?.name === 'Drives');
-  const query = useListDrivesInfiniteQuery(filter, { skip: !isTabSelected });
-  const sections = useDriveSections(query.data?.pages);
+  const query = useListDrivesInfiniteQuery(filter, useTabQueryOptions());
+  const sections = useDriveSections(getVisiblePages(query));
   const openDriveForm = (): void => navigation.navigate('DriveForm');
 
   return (

@@ -34,6 +34,14 @@ test('a new offer renders only its own row', async () => {
   expect(new Set(formatRoute.mock.calls.map(([offer]) => offer.payoutCents))).toEqual(new Set([300]));
 });
 
+test('shows the setup steps while offer reading is off', async () => {
+  await renderApp();
+
+  await openTab('Offers');
+
+  expect(screen.getByText('Turn it on, then come back here.')).toBeVisible();
+});
+
 test('filters by verdict', async () => {
   const app = await renderOneOffer();
   await runAndSettle(() => sendReading(app, { payoutCents: 300 }));

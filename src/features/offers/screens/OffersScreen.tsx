@@ -10,6 +10,7 @@ import { useTabQueryOptions } from '@/hooks/use-tab-query-options';
 import { useServices } from '@/services/services-context';
 import { OfferRow } from '../components/OfferRow';
 import { OffersSummaryCard } from '../components/OffersSummaryCard';
+import { ReaderSetupCard } from '../components/ReaderSetupCard';
 import { useOfferSections } from '../hooks/use-offer-sections';
 import type { Verdict } from '../offer';
 import { useListOffersInfiniteQuery } from '../offer-api';
@@ -46,6 +47,7 @@ export function OffersScreen(): ReactNode {
         header={
           <>
             <OffersSummaryCard />
+            <ReaderSetupCard hasOffers={verdict !== null || !query.isSuccess || sections.length > 0} />
             {(verdict !== null || sections.length > 0) && (
               <ChipGroup<Verdict | null>
                 label={t('offers.filterLabel')}

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MS_PER_MINUTE } from '@/units/time';
 import { useCategoryChoice } from '../hooks/use-category-choice';
-import { useTrackingStatus } from '../hooks/use-tracking-status';
+import { useActiveDrive, useTrackingStatus } from '../hooks/use-tracking-status';
 import type { TrackingStatus } from '../tracking-status';
 import { StopButton } from './DriveButtons';
 import { STATUS_APPEARANCE } from './status-appearance';
@@ -63,7 +63,8 @@ function ActiveDriveCard({ drive, status }: { drive: Drive; status: TrackingStat
 
 /** The drive that is being recorded. Renders nothing if there is none. */
 export function RecordingCard(): ReactNode {
-  const { status, activeDrive } = useTrackingStatus();
+  const status = useTrackingStatus();
+  const activeDrive = useActiveDrive();
   return activeDrive && status !== 'loading' ? <ActiveDriveCard drive={activeDrive} status={status} /> : null;
 }
 

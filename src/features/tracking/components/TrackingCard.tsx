@@ -7,14 +7,16 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconTile } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row, SpacedRow } from '@/components/ui/Stack';
+import type { Drive } from '@/features/drives/drive';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
 import { useCategoryChoice } from '../hooks/use-category-choice';
 import { useTrackingDispatch } from '../hooks/use-tracking-dispatch';
-import { useTrackingStatus } from '../hooks/use-tracking-status';
+import { useActiveDrive, useTrackingStatus } from '../hooks/use-tracking-status';
 import { setTrackingMode } from '../tracking-commands';
 import { selectTrackingMode, TRACKING_MODES } from '../tracking-slice';
+import type { TrackingStatus } from '../tracking-status';
 import { StartButton, StopButton } from './DriveButtons';
 import { STATUS_APPEARANCE } from './status-appearance';
 
@@ -31,7 +33,12 @@ function ModeControl(): ReactNode {
   );
 }
 
-function StatusText({ status, activeDrive }: ReturnType<typeof useTrackingStatus>): ReactNode {
+interface StatusTextProps {
+  status: TrackingStatus | 'loading';
+  activeDrive: Drive | null;
+}
+
+function StatusText({ status, activeDrive }: StatusTextProps): ReactNode {
   const { t, formatDistance } = useFormatter();
   const title = t(`tracking.statusTitles.${status}`);
   if (activeDrive || status === 'recording') {
@@ -57,7 +64,8 @@ function StatusText({ status, activeDrive }: ReturnType<typeof useTrackingStatus
 }
 
 function StatusRow(): ReactNode {
-  const { status, activeDrive } = useTrackingStatus();
+  const status = useTrackingStatus();
+  const activeDrive = useActiveDrive();
   const { icon, tone } = STATUS_APPEARANCE[status];
   return (
     <SpacedRow gap="sm" style={styles.statusRow}>

@@ -44,7 +44,7 @@ function useProblemBanners(): BannerContent[] {
   const mode = useAppSelector(selectTrackingMode);
   const permissions = usePermissions();
   const problems: Problem[] = permissions ? listPermissionProblems(permissions, mode) : [];
-  const { status } = useTrackingStatus();
+  const status = useTrackingStatus();
   if (status === 'stopped' || status === 'cannotSave') problems.unshift(status);
 
   return problems.map((problem) => {
@@ -64,7 +64,9 @@ function useInterruptionBanners(): BannerContent[] {
   const { t, formatDay, formatDistance, formatTime } = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const interruption = useGetTrackingSnapshotQuery().data?.interruption;
+  const { interruption } = useGetTrackingSnapshotQuery(undefined, {
+    selectFromResult: ({ data }) => ({ interruption: data?.interruption }),
+  });
   const [dismissInterruption] = useDismissInterruptionMutation();
   if (!interruption) return [];
 

@@ -5,16 +5,23 @@ import { selectTrackingSettings } from '../tracking-slice';
 import { getTrackingStatus, type TrackingStatus } from '../tracking-status';
 import { usePermissions } from './use-permissions';
 
-export function useTrackingStatus(): { status: TrackingStatus | 'loading'; activeDrive: Drive | null } {
+/** A GPS batch re-renders the caller only if it changes the status. */
+export function useTrackingStatus(): TrackingStatus | 'loading' {
   const settings = useAppSelector(selectTrackingSettings);
   const permissions = usePermissions();
-  const { data: snapshot, isError } = useGetTrackingSnapshotQuery();
-  if (isError) return { status: 'stopped', activeDrive: null };
-  if (!permissions || !snapshot) return { status: 'loading', activeDrive: null };
+  const { signal, isRecording, isError } = useGetTrackingSnapshotQuery(undefined, {
+    selectFromResult: ({ data, isError }) => ({
+      signal: data?.signal,
+      isRecording: Boolean(data?.activeDrive),
+      isError,
+    }),
+  });
+  if (isError) return 'stopped';
+  if (!permissions || !signal) return 'loading';
+  return getTrackingStatus(settings, permissions.location, signal, isRecording);
+}
 
-  const { signal, activeDrive } = snapshot;
-  return {
-    status: getTrackingStatus(settings, permissions.location, signal, activeDrive !== null),
-    activeDrive,
-  };
+export function useActiveDrive(): Drive | null {
+  const { data, isError } = useGetTrackingSnapshotQuery();
+  return isError ? null : (data?.activeDrive ?? null);
 }

@@ -6,7 +6,7 @@ import { selectTrackingSettings } from '../tracking-slice';
 async function openTrackingSettings() {
   const app = await renderApp();
   await press('Settings');
-  await press(/^Auto-tracking/);
+  await press(/^Tracking/);
   return app;
 }
 

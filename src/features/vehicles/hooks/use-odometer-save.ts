@@ -11,14 +11,15 @@ export function useOdometerSave(): (write: OdometerWrite) => Promise<boolean> {
   const { dialogs } = useServices();
   const save = useSave();
 
-  function confirmLowerReading({ miles, previousMiles }: LowerReading): Promise<boolean> {
+  function confirmLowerReading({ miles, previousMiles, isLater }: LowerReading): Promise<boolean> {
+    const kind = isLater ? 'higher' : 'lower';
     return dialogs.confirm({
-      title: t('vehicles.lower.title'),
-      message: t('vehicles.lower.message', {
+      title: t(`vehicles.${kind}.title`),
+      message: t(`vehicles.${kind}.message`, {
         reading: formatDistance(miles),
         previous: formatDistance(previousMiles),
       }),
-      confirmLabel: t('vehicles.lower.confirm'),
+      confirmLabel: t('common.saveAnyway'),
       cancelLabel: t('discard.cancel'),
       isDestructive: false,
     });

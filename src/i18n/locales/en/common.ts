@@ -15,6 +15,7 @@ export const common = {
     notNow: 'Not now',
     retry: 'Try again',
     save: 'Save',
+    saveAnyway: 'Save anyway',
     saved: 'Saved',
   },
   tabs: {

@@ -49,6 +49,9 @@ export const drives = {
     distanceRequired: 'Enter a distance above 0.',
     started: 'Started',
     ended: 'Ended',
+    overlapTitle: 'Overlaps another drive',
+    overlapMessage:
+      'This vehicle already has a drive of {{distance}} from {{start}} to {{end}}. Both would count in your log.',
     endBeforeStart: 'The drive can’t end before it starts.',
     startAddress: 'From (optional)',
     endAddress: 'To (optional)',

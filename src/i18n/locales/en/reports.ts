@@ -56,7 +56,8 @@ export const reports = {
   pdf: {
     created: 'Created {{date}}',
     pageNumber: 'Page {{page}} of {{pageCount}}',
-    legend: '* Odometer value calculated from GPS distance (see Notes). All distances are in miles.',
+    legend:
+      '* Odometer value calculated from GPS or entered distances (see Notes). All distances are in miles.',
     milesByCategory: 'Miles by category',
     total: 'Total',
     odometer: 'Odometer',

@@ -2,10 +2,10 @@ export const settings = {
   title: 'Settings',
   sections: { mileage: 'Mileage', display: 'Display', data: 'Your data' },
   links: {
-    TrackingSettings: { title: 'Auto-tracking', detail: 'Start speed and stop delay' },
+    TrackingSettings: { title: 'Tracking', detail: 'Auto-tracking, start speed and stop delay' },
     Vehicles: { title: 'Vehicles', detail: 'Your cars and their odometers' },
     DeductionRates: { title: 'Deduction rates', detail: 'The rate for each tax year' },
-    OfferSettings: { title: 'Offer targets', detail: 'Minimum rates and car cost' },
+    OfferSettings: { title: 'Offer settings', detail: 'Your targets and car cost' },
     OfferReader: { title: 'Offer reading', detail: 'Setup, gig apps and the overlay' },
     Privacy: { title: 'Privacy', detail: 'What leaves your phone, and crash reports' },
     Backup: { title: 'Export and restore', detail: 'Keep a backup or move to a new phone' },

@@ -63,9 +63,13 @@ export const vehicles = {
     deleteTitle: 'Delete this reading?',
     deleteMessage: 'Later drives will continue from the reading before it, if there is one.',
   },
+  higher: {
+    title: 'Higher than a later reading',
+    message:
+      'This takes the odometer to {{previous}}, past your later reading of {{reading}}. Save it anyway?',
+  },
   lower: {
     title: 'Lower than the last reading',
     message: '{{reading}} is lower than the reading before it, {{previous}}. Save it anyway?',
-    confirm: 'Save anyway',
   },
 };

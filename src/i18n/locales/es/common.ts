@@ -15,6 +15,7 @@ export const common = {
     notNow: 'Ahora no',
     retry: 'Reintentar',
     save: 'Guardar',
+    saveAnyway: 'Guardar igual',
     saved: 'Guardado',
   },
   tabs: {

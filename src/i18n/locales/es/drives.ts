@@ -51,6 +51,9 @@ export const drives = {
     distanceRequired: 'Escribe una distancia mayor que 0.',
     started: 'Salida',
     ended: 'Llegada',
+    overlapTitle: 'Coincide con otro recorrido',
+    overlapMessage:
+      'Este vehículo ya tiene un recorrido de {{distance}} de {{start}} a {{end}}. Los dos contarían en tu registro.',
     endBeforeStart: 'La llegada no puede ser antes de la salida.',
     startAddress: 'Desde (opcional)',
     endAddress: 'Hasta (opcional)',

@@ -1,6 +1,6 @@
 export const earnings = {
   title: 'Ingresos',
-  add: 'Agregar ingreso',
+  add: 'Nuevo ingreso',
   includesTips: 'Incluye {{amount}} en propinas',
   tips: '{{amount}} de propina',
   fromOffer: 'De una oferta',

@@ -1,5 +1,5 @@
 export const expenses = {
-  add: 'Agregar gasto',
+  add: 'Nuevo gasto',
   deleted_one: 'Gasto eliminado',
   deleted_other: '{{count}} gastos eliminados',
   savedToMonth: 'Guardado en {{month}}',

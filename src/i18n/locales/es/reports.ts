@@ -60,7 +60,7 @@ export const reports = {
     created: 'Creado el {{date}}',
     pageNumber: 'Página {{page}} de {{pageCount}}',
     legend:
-      '* Odómetro calculado con la distancia del GPS (ver Notas). Todas las distancias están en millas.',
+      '* Odómetro calculado con distancias del GPS o ingresadas (ver Notas). Todas las distancias están en millas.',
     milesByCategory: 'Millas por categoría',
     total: 'Total',
     odometer: 'Odómetro',

@@ -2,10 +2,10 @@ export const settings = {
   title: 'Ajustes',
   sections: { mileage: 'Millaje', display: 'Visualización', data: 'Tus datos' },
   links: {
-    TrackingSettings: { title: 'Registro automático', detail: 'Velocidad de inicio y tiempo de parada' },
+    TrackingSettings: { title: 'Registro de recorridos', detail: 'Registro automático, inicio y parada' },
     Vehicles: { title: 'Vehículos', detail: 'Tus autos y sus odómetros' },
     DeductionRates: { title: 'Tarifas de deducción', detail: 'La tarifa de cada año fiscal' },
-    OfferSettings: { title: 'Metas de ofertas', detail: 'Mínimos y costo del auto' },
+    OfferSettings: { title: 'Ajustes de ofertas', detail: 'Tus metas y el costo del auto' },
     OfferReader: { title: 'Lectura de ofertas', detail: 'Activación, apps y tarjeta flotante' },
     Privacy: { title: 'Privacidad', detail: 'Qué sale de tu teléfono e informes de fallas' },
     Backup: { title: 'Exportar y restaurar', detail: 'Guarda una copia o cambia de teléfono' },

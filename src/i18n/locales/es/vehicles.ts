@@ -64,9 +64,13 @@ export const vehicles = {
     deleteTitle: '¿Eliminar esta lectura?',
     deleteMessage: 'Los recorridos posteriores seguirán desde la lectura anterior, si la hay.',
   },
+  higher: {
+    title: 'Mayor que una lectura posterior',
+    message:
+      'Con esto el odómetro llega a {{previous}}, más que tu lectura posterior de {{reading}}. ¿Guardar de todos modos?',
+  },
   lower: {
     title: 'Menor que la última lectura',
     message: '{{reading}} es menos que la lectura anterior, {{previous}}. ¿Guardar de todos modos?',
-    confirm: 'Guardar igual',
   },
 };

@@ -15,6 +15,7 @@ export const common = {
     notNow: 'Şimdi değil',
     retry: 'Tekrar dene',
     save: 'Kaydet',
+    saveAnyway: 'Yine de kaydet',
     saved: 'Kaydedildi',
   },
   tabs: { dashboard: 'Özet', drives: 'Sürüşler', expenses: 'Giderler', profit: 'Kâr', offers: 'Teklifler' },
@@ -25,7 +26,7 @@ export const common = {
     ubereats: 'Uber Eats',
     grubhub: 'Grubhub',
     other: 'Diğer',
-    manual: 'Manuel',
+    manual: 'Elle',
   },
   modes: { work: 'İş', personal: 'Kişisel', off: 'Kapalı' },
   driveCategories: {

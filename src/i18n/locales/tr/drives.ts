@@ -3,7 +3,7 @@ export const drives = {
   edit: 'Sürüşü düzenle',
   reports: 'Mil raporu',
   badges: {
-    recording: 'Kaydediliyor',
+    recording: 'Kayıtta',
     locating: 'Aranıyor…',
     edited: 'Düzenlendi',
     auto: 'Otomatik',
@@ -55,6 +55,9 @@ export const drives = {
     distanceRequired: '0’dan büyük bir mesafe gir.',
     started: 'Başlangıç',
     ended: 'Bitiş',
+    overlapTitle: 'Başka bir sürüşle çakışıyor',
+    overlapMessage:
+      'Bu aracın {{start}} – {{end}} arasında {{distance}} uzunluğunda bir sürüşü zaten var. İkisi de kaydına sayılır.',
     endBeforeStart: 'Sürüş başlamadan önce bitemez.',
     startAddress: 'Nereden (isteğe bağlı)',
     endAddress: 'Nereye (isteğe bağlı)',

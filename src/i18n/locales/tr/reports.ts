@@ -59,7 +59,8 @@ export const reports = {
   pdf: {
     created: 'Oluşturulma: {{date}}',
     pageNumber: 'Sayfa {{page}} / {{pageCount}}',
-    legend: '* GPS mesafesinden hesaplanan sayaç değeri (bkz. Notlar). Tüm mesafeler mil cinsindendir.',
+    legend:
+      '* GPS veya elle girilen mesafeden hesaplanan sayaç değeri (bkz. Notlar). Tüm mesafeler mil cinsindendir.',
     milesByCategory: 'Kategoriye göre mil',
     total: 'Toplam',
     odometer: 'Sayaç',

@@ -2,10 +2,10 @@ export const settings = {
   title: 'Ayarlar',
   sections: { mileage: 'Mil kaydı', display: 'Görünüm', data: 'Verilerin' },
   links: {
-    TrackingSettings: { title: 'Otomatik takip', detail: 'Başlama hızı ve durma süresi' },
+    TrackingSettings: { title: 'Takip', detail: 'Otomatik takip, hız ve durma süresi' },
     Vehicles: { title: 'Araçlar', detail: 'Araçların ve sayaçları' },
     DeductionRates: { title: 'Vergi indirimi oranları', detail: 'Her vergi yılının oranı' },
-    OfferSettings: { title: 'Teklif hedefleri', detail: 'En düşük kazanç ve araç masrafı' },
+    OfferSettings: { title: 'Teklif ayarları', detail: 'Hedeflerin ve araç masrafı' },
     OfferReader: { title: 'Teklif okuma', detail: 'Kurulum, uygulamalar ve teklif kartı' },
     Privacy: { title: 'Gizlilik', detail: 'Telefonundan çıkanlar ve hata raporları' },
     Backup: { title: 'Yedekle ve geri yükle', detail: 'Yedek al veya yeni telefona taşı' },

@@ -9,7 +9,7 @@ export const tracking = {
   commandFailed: 'Takip güncellenemedi. Depolama alanını kontrol edip yeniden dene.',
   statusTitles: {
     loading: 'Takip',
-    recording: 'Kaydediliyor',
+    recording: 'Kayıtta',
     waiting: 'Takip açık',
     off: 'Takip kapalı',
     manualOnly: 'Elle takip',
@@ -29,7 +29,7 @@ export const tracking = {
     cannotSave: 'Depolama dolu',
   },
   banners: {
-    cannotSave: { message: 'Yeni sürüşler kaydedilemiyor. Telefonunda yer aç.', action: 'Yeniden dene' },
+    cannotSave: { message: 'Yeni sürüşler kaydedilemiyor. Telefonunda yer aç.', action: 'Tekrar dene' },
     stopped: {
       message:
         'Telefonun konum göndermeyi bıraktı. Tekrarlarsa Worthmile için pil tasarrufunu kapat, tarih ve saati kontrol et.',

@@ -63,9 +63,13 @@ export const vehicles = {
     deleteTitle: 'Bu değer silinsin mi?',
     deleteMessage: 'Sonraki sürüşler, varsa bir önceki değerden devam eder.',
   },
+  higher: {
+    title: 'Sonraki değerden yüksek',
+    message:
+      'Bununla sayaç {{previous}} olur ve daha sonra girdiğin {{reading}} değerini geçer. Yine de kaydedilsin mi?',
+  },
   lower: {
     title: 'Son değerden düşük',
     message: '{{reading}}, önceki değerden ({{previous}}) düşük. Yine de kaydedilsin mi?',
-    confirm: 'Yine de kaydet',
   },
 };
