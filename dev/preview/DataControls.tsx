@@ -22,12 +22,18 @@ export function DataControls({ runtime }: { runtime: Runtime }): ReactNode {
     });
   }
 
+  /** Every write fails until the preview is reloaded. */
+  function fillDisk(): void {
+    runtime.services.database.getAllSync('PRAGMA query_only = ON', []);
+  }
+
   return (
     <ControlGroup title="Data">
       <button onClick={loadSampleHistory}>Load sample history</button>
       <button onClick={() => runtime.runTask((dispatch) => dispatch(completeOnboarding()))}>
         Skip onboarding
       </button>
+      <button onClick={fillDisk}>Fill the disk</button>
       <button onClick={resetPreview}>Reset to a fresh install</button>
     </ControlGroup>
   );

@@ -20,6 +20,11 @@ const carLat = persistObservable(
 
 export type Route = (car: SimulatedCar) => LocationFix[];
 
+/** A phone keeps delivering fixes after a task fails, as it does on a full disk. */
+function logTaskFailure(error: unknown): void {
+  console.info('A location task failed:', error);
+}
+
 /** Moves the car and the clock along `route`. Fixes arrive only while the fake phone would deliver them. */
 export async function simulateRoute(
   runtime: Runtime,
@@ -39,8 +44,8 @@ export async function simulateRoute(
 
   for (const batch of isDelivering ? splitIntoBatches(fixes) : []) {
     advanceClockTo(batch.at(-1)!.timestampMs);
-    await runtime.runTask(recordLocationBatch(batch));
+    await runtime.runTask(recordLocationBatch(batch)).catch(logTaskFailure);
   }
   advanceClockTo(car.getFix().timestampMs);
-  await runtime.runTask(checkDriveTimeout());
+  await runtime.runTask(checkDriveTimeout()).catch(logTaskFailure);
 }

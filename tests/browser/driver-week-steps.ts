@@ -1,3 +1,4 @@
+import { recordOfferPayout } from './money-steps';
 import { expect, type Preview } from './preview';
 
 const WEEK_START = '2027-01-11T08:00:00-08:00';
@@ -63,15 +64,7 @@ export async function splitDrive(
 
 /** Records an offer's payout of $14.50, earnings of $150 and an expense of $40, for a profit of $124.50. */
 export async function recordMoney(preview: Preview): Promise<void> {
-  await preview.press('Offers', 'tab');
-  await preview.press('Check an offer');
-  await preview.getField('Payout').fill('12');
-  await preview.press('Save offer');
-  await preview.press('$12.00');
-  await preview.getField('Payout received').fill('14.50');
-  await preview.press('Save');
-  await expect(preview.getText('Counted in your earnings')).toBeVisible();
-  await preview.goBack();
+  await recordOfferPayout(preview, '14.50');
 
   await preview.press('Dashboard', 'tab');
   await preview.press('Add earnings');

@@ -1,4 +1,4 @@
-import { dragRowLeft } from './money-steps';
+import { dragRowLeft, recordOfferPayout } from './money-steps';
 import { expect, test, type Preview } from './preview';
 
 async function addExpense(preview: Preview, amount: string): Promise<void> {
@@ -42,15 +42,7 @@ test('scrolling loads earlier earnings', async ({ preview, page }) => {
 });
 
 test('an offer’s payout appears in the earnings list', async ({ preview }) => {
-  await preview.press('Offers', 'tab');
-  await preview.press('Check an offer');
-  await preview.getField('Payout').fill('12');
-  await preview.press('Save offer');
-  await preview.press('$12.00');
-  await preview.getField('Payout received').fill('14.50');
-  await preview.press('Save');
-  await expect(preview.getText('Counted in your earnings')).toBeVisible();
-  await preview.goBack();
+  await recordOfferPayout(preview, '14.50');
 
   await preview.press('Profit', 'tab');
   await preview.press('Earnings');

@@ -48,3 +48,11 @@ defineScene('tracking settings', async ({ preview, t, capture }) => {
   await preview.goBack();
   await capture('tracking-manual-only');
 });
+
+defineScene('tracking on a full disk', async ({ preview, t, capture }) => {
+  await preview.getText(t('tracking.statusTitles.waiting')).waitFor();
+  await preview.clickControl('Fill the disk');
+  await preview.clickControl('Drive 1 mi');
+  await preview.getText(t('tracking.banners.cannotSave.message')).waitFor();
+  await capture('tracking-cannot-save');
+});
