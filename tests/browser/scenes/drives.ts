@@ -76,7 +76,7 @@ defineScene('vehicles and odometer', async ({ preview, t, capture }) => {
   await capture('vehicles-reading');
   await preview.press(t('common.save'));
   await capture('vehicles-reading-lower');
-  await preview.press(t('vehicles.lower.confirm'));
+  await preview.press(t('common.saveAnyway'));
   await capture('vehicles-detail');
   await preview.press(t('common.edit'));
   await capture('vehicles-edit');
