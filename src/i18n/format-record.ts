@@ -1,6 +1,9 @@
 import type { LocalDate } from '@/units/time';
 import type { Formatter } from './formatter';
 
+/** Stands in for a figure that is unknown or cannot be computed. */
+export const MISSING_VALUE = '—';
+
 const NOTE_EXCERPT_LENGTH = 48;
 
 /** "January 2027", as it is written inside a sentence. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SelectedMonth } from '@/hooks/use-selected-month';
-import { formatMonth } from '@/i18n/format-record';
+import { formatMonth, MISSING_VALUE } from '@/i18n/format-record';
 import { AppText } from './AppText';
 import { BreakdownChart, type BreakdownPart } from './BreakdownChart';
 import { Card } from './Card';
@@ -26,7 +26,7 @@ export function MonthSummaryCard({ month, parts, caption }: MonthSummaryCardProp
       <PeriodStepper title={title} hasNext={month.hasNext} onStep={month.stepMonth} />
       <View accessible>
         <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {totalCents === undefined ? '—' : formatter.formatMoney(totalCents)}
+          {totalCents === undefined ? MISSING_VALUE : formatter.formatMoney(totalCents)}
         </AppText>
         {caption && (
           <AppText variant="caption" color="secondaryText">

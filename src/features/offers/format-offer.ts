@@ -1,9 +1,9 @@
+import { MISSING_VALUE } from '@/i18n/format-record';
 import type { Formatter } from '@/i18n/formatter';
 import { CENTS_PER_DOLLAR, roundCents } from '@/units/money';
 import type { OfferEvaluation, Rate } from './evaluate-offer';
 import type { OfferTerms } from './offer';
 
-export const MISSING_VALUE = '—';
 const ESTIMATE_PREFIX = '~';
 
 export interface RateText {

@@ -6,6 +6,7 @@ import {
   createRateSchema,
   requireValue,
 } from '@/forms/field-schemas';
+import { omitUntouched, skipIfUntouched } from '@/forms/skip-if-untouched';
 import type { Formatter } from '@/i18n/formatter';
 import { MINUTES_PER_HOUR } from '@/units/time';
 import type { OfferCriteria, OfferValues } from './offer';
@@ -55,13 +56,20 @@ export function formatCriteriaInput(
   };
 }
 
-export function createCriteriaFormSchema(formatter: Formatter): z.ZodType<OfferCriteria, CriteriaInput> {
+/** Outputs only the edited fields. A rate shown per kilometer is rounded, so it must not overwrite its source. */
+export function createCriteriaFormSchema(
+  formatter: Formatter,
+  initial: CriteriaInput,
+): z.ZodType<Partial<OfferCriteria>, CriteriaInput> {
   const message = formatter.t('validation.amountRequired');
   const amount = requireValue(createMoneySchema(formatter), message);
+  const rate = requireValue(createRateSchema(formatter), message);
   const convertToPerMile = (centsPerUnit: number): number => centsPerUnit * formatter.unitsPerMile;
-  return z.object({
-    minPerMileCents: amount.transform(convertToPerMile),
-    minPerHourCents: amount,
-    carCostPerMileCents: requireValue(createRateSchema(formatter), message).transform(convertToPerMile),
-  });
+  return z
+    .object({
+      minPerMileCents: skipIfUntouched(amount.transform(convertToPerMile), initial.minPerMileCents),
+      minPerHourCents: skipIfUntouched(amount, initial.minPerHourCents),
+      carCostPerMileCents: skipIfUntouched(rate.transform(convertToPerMile), initial.carCostPerMileCents),
+    })
+    .transform(omitUntouched);
 }

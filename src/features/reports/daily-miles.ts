@@ -1,4 +1,4 @@
-import { getCentsPerMile, type RatesByYear } from '@/features/deduction/deduction-rates';
+import { getCentsPerMile, getTaxYear, type RatesByYear } from '@/features/deduction/deduction-rates';
 import { DRIVE_CATEGORIES, WORK_CATEGORIES, type DriveCategory } from '@/features/drives/drive';
 import type { DailyMiles } from '@/features/drives/drive-repository';
 import type { DateRange } from '@/units/period';
@@ -19,7 +19,7 @@ function listWorkDates(dailyMiles: DailyMiles[]): LocalDate[] {
 
 /** The tax years whose rates the deduction uses. */
 export function listWorkYears(dailyMiles: DailyMiles[]): string[] {
-  return [...new Set(listWorkDates(dailyMiles).map((date) => date.slice(0, 4)))];
+  return [...new Set(listWorkDates(dailyMiles).map(getTaxYear))];
 }
 
 export interface RatePeriod extends DateRange {

@@ -1,10 +1,10 @@
 import { formatVehicleDescription, type Vehicle } from '@/features/vehicles/vehicle';
+import { MISSING_VALUE } from '@/i18n/format-record';
 import type { Formatter } from '@/i18n/formatter';
 import type { DateRange } from '@/units/period';
 import type { Report } from './load-report';
 import type { ReportReading } from './report-repository';
 
-export const MISSING_VALUE = '—';
 const CALCULATED_MARK = '*';
 const MAX_FILE_NAME_PART_LENGTH = 40;
 

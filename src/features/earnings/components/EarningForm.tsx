@@ -9,6 +9,7 @@ import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { Columns, SpacedRow } from '@/components/ui/Stack';
 import { NumberField, TextField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/use-formatter';
+import { MISSING_VALUE } from '@/i18n/format-record';
 import type { LocalDate } from '@/units/time';
 import { EARNING_PLATFORMS } from '../earning';
 import type { EarningDraft } from '../earning-form-schema';
@@ -18,7 +19,7 @@ import { LoggedTotalNotice } from './LoggedTotalNotice';
 function TotalRow({ totalCents }: { totalCents: number | null }): ReactNode {
   const { t, formatMoney } = useFormatter();
   const label = t('earnings.form.total');
-  const total = totalCents === null ? '—' : formatMoney(totalCents);
+  const total = totalCents === null ? MISSING_VALUE : formatMoney(totalCents);
   return (
     <SpacedRow accessible role="group" aria-label={`${label}: ${total}`}>
       <AppText variant="label" color="secondaryText">

@@ -9,7 +9,7 @@ import type { CriteriaInput } from '../offer-form-schemas';
 export function CriteriaFields({
   control,
 }: {
-  control: Control<CriteriaInput, unknown, OfferCriteria>;
+  control: Control<CriteriaInput, unknown, Partial<OfferCriteria>>;
 }): ReactNode {
   const { t, distanceUnit } = useFormatter();
   const perDistance = t(`units.${distanceUnit}.per`);

@@ -3,12 +3,12 @@ import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { offerCriteriaSchema, type OfferCriteria } from '../offer';
+import type { OfferCriteria } from '../offer';
 import { createCriteriaFormSchema, formatCriteriaInput, type CriteriaInput } from '../offer-form-schemas';
 import { selectCriteria, updateCriteria } from '../offer-settings-slice';
 
 interface CriteriaForm {
-  control: Control<CriteriaInput, unknown, OfferCriteria>;
+  control: Control<CriteriaInput, unknown, Partial<OfferCriteria>>;
   isDirty: boolean;
   /** Calls `onSaved` if the input is valid. */
   saveCriteria: (onSaved: () => void) => void;
@@ -19,18 +19,13 @@ export function useCriteriaForm(): CriteriaForm {
   const dispatch = useAppDispatch();
   const save = useSave();
   const initialInput = formatCriteriaInput(useAppSelector(selectCriteria), formatter);
-  const { control, formState, handleSubmit, getValues } = useSchemaForm(
-    createCriteriaFormSchema(formatter),
+  const { control, formState, handleSubmit } = useSchemaForm(
+    createCriteriaFormSchema(formatter, initialInput),
     initialInput,
   );
 
   const saveCriteria = (onSaved: () => void): Promise<unknown> =>
-    handleSubmit(async (criteria) => {
-      // A rate shown per kilometer is rounded, so an untouched field must not overwrite its stored value.
-      const editedNames = offerCriteriaSchema
-        .keyof()
-        .options.filter((name) => getValues(name) !== initialInput[name]);
-      const changes = Object.fromEntries(editedNames.map((name) => [name, criteria[name]]));
+    handleSubmit(async (changes) => {
       if (await save(() => dispatch(updateCriteria(changes)))) onSaved();
     })();
 

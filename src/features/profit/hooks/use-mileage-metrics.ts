@@ -2,6 +2,7 @@ import type { Metric } from '@/components/ui/MetricRow';
 import { computeDeduction } from '@/features/deduction/compute-deduction';
 import { selectCustomRates } from '@/features/deduction/deduction-slice';
 import { useFormatter } from '@/hooks/use-formatter';
+import { MISSING_VALUE } from '@/i18n/format-record';
 import { useAppSelector } from '@/store/hooks';
 import { roundCents } from '@/units/money';
 import type { PeriodTotals } from '../profit-repository';
@@ -17,7 +18,7 @@ export function useMileageMetrics(
     deduction: { label: t('profit.deduction'), value: formatMoney(totalCents) },
     profitRate: {
       label: t(`profit.profitRate.${distanceUnit}`),
-      value: distance > 0 ? formatMoney(roundCents(totals.profitCents / distance)) : '—',
+      value: distance > 0 ? formatMoney(roundCents(totals.profitCents / distance)) : MISSING_VALUE,
     },
   };
 }

@@ -1,8 +1,9 @@
 import { DRIVE_CATEGORIES, WORK_CATEGORIES, type Drive } from '@/features/drives/drive';
 import { getDriveStops } from '@/features/drives/format-drive';
+import { MISSING_VALUE } from '@/i18n/format-record';
 import type { Formatter } from '@/i18n/formatter';
 import { sumMiles } from '../daily-miles';
-import { formatMiles, formatReading, MISSING_VALUE } from '../format-report';
+import { formatMiles, formatReading } from '../format-report';
 import type { VehicleLog } from '../load-report';
 import type { Table, TableColumn, TableRow } from './paginate-tables';
 

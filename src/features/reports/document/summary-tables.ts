@@ -3,15 +3,10 @@ import { isYearRateConfirmed } from '@/features/deduction/deduction-rates';
 import { formatRate } from '@/features/deduction/format-rate';
 import { WORK_CATEGORIES, type DriveCategory } from '@/features/drives/drive';
 import type { DailyMiles } from '@/features/drives/drive-repository';
+import { MISSING_VALUE } from '@/i18n/format-record';
 import type { Formatter } from '@/i18n/formatter';
 import { listRatePeriods, listWorkYears, sumMiles } from '../daily-miles';
-import {
-  describeVehicle,
-  formatDateRange,
-  formatMiles,
-  formatReading,
-  MISSING_VALUE,
-} from '../format-report';
+import { describeVehicle, formatDateRange, formatMiles, formatReading } from '../format-report';
 import type { Report, VehicleLog } from '../load-report';
 import type { ReportReading } from '../report-repository';
 import type { Table, TableColumn, TableRow } from './paginate-tables';

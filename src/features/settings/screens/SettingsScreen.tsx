@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getTaxYear } from '@/features/deduction/deduction-rates';
 import { useRateBanners } from '@/features/deduction/hooks/use-rate-banners';
 import { SubscriptionRow } from '@/features/subscription/components/SubscriptionRow';
 import { useToday } from '@/hooks/use-now';
@@ -40,7 +41,7 @@ function SettingsLink({ route }: { route: keyof typeof LINKS }): ReactNode {
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { offerReader } = useServices();
-  const rateBanners = useRateBanners([useToday().slice(0, 4)]);
+  const rateBanners = useRateBanners([getTaxYear(useToday())]);
 
   return (
     <ScrollScreen>
