@@ -1,32 +1,54 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { DeductionParamList } from './stack/deduction-screens';
-import type { DriveParamList } from './stack/drive-screens';
-import type { MoneyParamList } from './stack/money-screens';
-import type { OfferParamList } from './stack/offer-screens';
-import type { ReportParamList } from './stack/report-screens';
-import type { SettingsParamList } from './stack/settings-screens';
-import type { SubscriptionParamList } from './stack/subscription-screens';
-import type { TrackingParamList } from './stack/tracking-screens';
+import type { DriveFormParams } from '@/features/drives/screens/DriveFormScreen';
+import type { EarningFormParams } from '@/features/earnings/screens/EarningFormScreen';
+import type { ExpenseFormParams } from '@/features/expenses/screens/ExpenseFormScreen';
+import type { IncompleteDriveFilter } from '@/features/reports/report-repository';
+import type { MonthParams } from '@/hooks/use-selected-month';
 
 export type TabParamList = {
   Dashboard: undefined;
   Drives: undefined;
   Offers: undefined;
-  Expenses: { date: string } | undefined;
+  Expenses: MonthParams;
   Profit: undefined;
 };
 
-export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & OfferParamList &
-  DriveParamList &
-  TrackingParamList &
-  DeductionParamList &
-  MoneyParamList &
-  SubscriptionParamList &
-  ReportParamList &
-  SettingsParamList;
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-export type RootStack = ReturnType<typeof createNativeStackNavigator<RootStackParamList>>;
+  CheckOffer: undefined;
+  OfferDetail: { offerId: string };
+  OfferSettings: undefined;
+  OfferReader: undefined;
+  ReaderConsent: undefined;
+
+  DriveDetail: { driveId: string };
+  DriveForm: DriveFormParams | undefined;
+  SplitDrive: { driveId: string };
+  Vehicles: undefined;
+  VehicleDetail: { vehicleId: string };
+  VehicleForm: { vehicleId: string } | undefined;
+  ReadingForm: { vehicleId: string; readingId?: string };
+
+  TrackingSettings: undefined;
+
+  DeductionRates: undefined;
+  YearRates: { year: string };
+
+  Earnings: MonthParams;
+  EarningForm: EarningFormParams;
+  ExpenseForm: ExpenseFormParams;
+
+  Paywall: undefined;
+
+  Reports: undefined;
+  IncompleteDrives: IncompleteDriveFilter;
+
+  Settings: undefined;
+  Privacy: undefined;
+  Backup: undefined;
+  DeleteData: undefined;
+};
 
 // Types `useNavigation` in every feature, with no import from the app.
 declare global {
