@@ -1,6 +1,7 @@
 import { getOfferPage } from '@/features/offers/offer-repository';
+import { sendReading } from '@tests/support/offer-readings';
+import { startReaderRuntime } from '@tests/support/start-runtime';
 import { parseOfferScreens } from '../scripts/offer-parser';
-import { sendReading, startReaderRuntime } from './support/start-runtime';
 
 function buildDoorDashFrame(countdown: string) {
   const texts = [

@@ -1,6 +1,6 @@
 import { openSqlJsDatabase } from '@dev/fakes/sql-js-database';
 import { createSimulatedCar } from '@dev/samples/simulated-car';
-import { buildReading } from './support/start-runtime';
+import { buildReading } from '@tests/support/offer-readings';
 
 const STORED_STATE = JSON.stringify({
   offerSettings: JSON.stringify({ hasReaderConsent: true }),

@@ -5,8 +5,7 @@ import { setOnboardingStep } from '@/features/onboarding/onboarding-slice';
 import { selectTrackingMode } from '@/features/tracking/tracking-slice';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import { launchApp, press, typeText } from '@tests/support/render-app';
-import { advanceTime } from '@tests/support/report-steps';
+import { advanceTime, launchApp, pressButton, selectRadio, typeText } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 
 /** Starts on a phone that has not been asked for any permission, and skips to step `stepNumber`. */
@@ -15,7 +14,7 @@ async function launchAtStep(stepNumber: number, overrides = {}) {
   const notifications = createFakeNotifications({ isGranted: false });
   const app = await launchApp(await startRuntime({ location, notifications, ...overrides }));
   for (let step = 1; step < stepNumber; step += 1) {
-    await press(step === 1 ? 'Get started' : 'Not now');
+    await pressButton(step === 1 ? 'Get started' : 'Not now');
     await advanceTime(DOUBLE_TAP_WINDOW_MS);
   }
   return app;
@@ -30,8 +29,8 @@ test("preselects the device's language", async () => {
 test('suggests a vehicle name in the chosen language', async () => {
   await launchApp(await startRuntime());
 
-  await press('Türkçe', 'radio');
-  await press('Başla');
+  await selectRadio('Türkçe');
+  await pressButton('Başla');
 
   expect(screen.getByLabelText('Araç adı')).toHaveDisplayValue('Arabam');
 });
@@ -41,7 +40,7 @@ test('saves the first vehicle with its odometer', async () => {
 
   await typeText('Vehicle name', 'Prius');
   await typeText('Odometer now', '45,210');
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(services.database.getAllSync('SELECT name, miles FROM vehicles JOIN odometerReadings', [])).toEqual([
     { name: 'Prius', miles: 45210 },
@@ -51,7 +50,7 @@ test('saves the first vehicle with its odometer', async () => {
 test('shows the saved odometer when the vehicle step is opened again', async () => {
   const { services, store } = await launchAtStep(2);
   await typeText('Odometer now', '45210');
-  await press('Continue');
+  await pressButton('Continue');
   screen.unmount();
   store.dispatch(setOnboardingStep('vehicle'));
 
@@ -64,7 +63,7 @@ test('asks for location only after its explanation', async () => {
   const { services } = await launchAtStep(3);
   expect(services.location.prompts).toEqual([]);
 
-  await press('Allow location');
+  await pressButton('Allow location');
 
   expect(services.location.prompts).toEqual(['foreground', 'background']);
 });
@@ -72,8 +71,8 @@ test('asks for location only after its explanation', async () => {
 test('a double tap does not skip the next step', async () => {
   await launchAtStep(2);
 
-  await press('Not now');
-  await press('Not now');
+  await pressButton('Not now');
+  await pressButton('Not now');
 
   expect(screen.getByRole('button', { name: 'Allow location' })).toBeVisible();
 });
@@ -84,8 +83,8 @@ test('a double tap asks for a permission once', async () => {
     .spyOn(services.notifications, 'requestPermission')
     .mockReturnValue(new Promise(() => {}));
 
-  await press('Allow notifications');
-  await press('Allow notifications');
+  await pressButton('Allow notifications');
+  await pressButton('Allow notifications');
 
   expect(request).toHaveBeenCalledTimes(1);
 });
@@ -93,7 +92,7 @@ test('a double tap asks for a permission once', async () => {
 test('starts in the chosen mode', async () => {
   const { store } = await launchAtStep(3);
 
-  await press('Personal', 'radio');
+  await selectRadio('Personal');
 
   expect(selectTrackingMode(store.getState())).toBe('personal');
 });
@@ -117,7 +116,7 @@ test('saves the targets and ends on the Dashboard', async () => {
   const { store } = await launchAtStep(6);
 
   await typeText('Minimum per hour', '25');
-  await press('Finish setup');
+  await pressButton('Finish setup');
 
   expect(selectCriteria(store.getState()).minPerHourCents).toBe(2500);
   expect(screen.getByLabelText('Profit: $0.00')).toBeVisible();

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setOnline } from '@dev/fakes/fake-connectivity';
-import { openTab, renderApp, runAndSettle } from '../support/render-app';
-import { startRuntime } from '../support/start-runtime';
-import { createCar, sendFixes } from '../support/tracking-steps';
+import { advanceTime, openTab, renderApp, runAndSettle } from '@tests/support/render-app';
+import { startRuntime } from '@tests/support/start-runtime';
+import { createCar, sendFixes } from '@tests/support/tracking-steps';
 
 function recordDrive(app) {
   const car = createCar();
@@ -22,7 +22,7 @@ test('check 10: a drive finished offline shows coordinates, then addresses withi
   expect(getDriveRow()).toHaveTextContent(/(\d+\.\d{4}, -\d+\.\d{4}.*){2}Locating…/);
 
   await runAndSettle(() => setOnline(app.services, true));
-  await act(() => jest.advanceTimersByTimeAsync(59_000));
+  await advanceTime(59_000);
 
   expect(getDriveRow()).toHaveTextContent(/(, Austin, TX.*){2}Auto/);
 });

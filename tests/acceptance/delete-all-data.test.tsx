@@ -6,9 +6,16 @@ import { deleteAllData } from '@/features/backup/replace-data';
 import { selectHasPremium } from '@/features/subscription/entitlement-slice';
 import { createFakePdf } from '@dev/fakes/fake-pdf';
 import { storeDrive } from '@tests/support/drive-records';
-import { answerDialog, launchApp, press, renderApp, runAndSettle } from '@tests/support/render-app';
-import { advanceTime, openReports } from '@tests/support/report-steps';
-import { showFixes } from '@tests/support/show-fixes';
+import {
+  advanceTime,
+  answerDialog,
+  launchApp,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '@tests/support/render-app';
+import { openReports } from '@tests/support/report-steps';
+import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { setPremiumStatus, startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import { createCar, listMiles, sendFixes } from '@tests/support/tracking-steps';
 
@@ -19,9 +26,9 @@ function dumpDatabase({ services: { database } }: TestRuntime) {
 }
 
 async function deleteThroughSettings(app: TestRuntime) {
-  await press('Settings');
-  await press(/Delete all data/);
-  await press('Delete all data');
+  await pressButton('Settings');
+  await pressButton(/Delete all data/);
+  await pressButton('Delete all data');
   await answerDialog(app, true);
 }
 
@@ -56,9 +63,9 @@ test('tracking resumes when onboarding ends after a restart', async () => {
   const { store, services } = await startRuntime();
   await store.dispatch(deleteAllData());
   const app = await launchApp(await startRuntime(services));
-  await press('Skip setup');
+  await pressButton('Skip setup');
 
-  await showFixes(app, createDriveFixes());
+  await sendFixesAndSettle(app, createDriveFixes());
 
   expect(listMiles(app)).toEqual([expect.closeTo(3, 0)]);
 });
@@ -101,7 +108,7 @@ test('a PDF in flight leaves no file and opens no share sheet', async () => {
   setPremiumStatus(app, 'active');
   storeDrive(app, { distanceMiles: 10 });
   await openReports(app);
-  await press('Generate PDF');
+  await pressButton('Generate PDF');
   await screen.findByText('Creating 2 pages…');
 
   await runAndSettle(() => app.store.dispatch(deleteAllData()));
@@ -116,7 +123,7 @@ test('a subscriber gets premium back', async () => {
   setPremiumStatus(app, 'active');
   await deleteThroughSettings(await renderApp(app));
 
-  await press('Skip setup');
+  await pressButton('Skip setup');
 
   expect(selectHasPremium(app.store.getState())).toBe(true);
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, renderApp, typeText } from '@tests/support/render-app';
+import { openTab, pressButton, renderApp, selectRadio, typeText } from '@tests/support/render-app';
 
 async function addDrive(distance: string, mode: string) {
-  await press('Add a drive');
+  await pressButton('Add a drive');
   await typeText('Distance', distance);
-  await press(mode, 'radio');
-  await press('Save');
+  await selectRadio(mode);
+  await pressButton('Save');
 }
 
 test('check 6: a manual personal drive of 10 mi leaves today’s deduction unchanged', async () => {

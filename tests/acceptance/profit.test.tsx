@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pickOption, press, renderApp, typeText } from '@tests/support/render-app';
+import { openTab, pickOption, pressButton, renderApp, typeText } from '@tests/support/render-app';
 
 test('check 7: earnings of 200, gas of 40 and parking of 15 give a profit of 145 for the week', async () => {
   await renderApp();
-  await press('Add earnings');
+  await pressButton('Add earnings');
   await typeText('Pay before tips', '200');
-  await press('Save earnings');
+  await pressButton('Save earnings');
   for (const [category, amount] of [
     ['Gas', '40'],
     ['Parking', '15'],
   ]) {
-    await press('Add expense');
+    await pressButton('Add expense');
     await typeText('Amount', amount);
     await pickOption('Category', category);
-    await press('Save expense');
+    await pressButton('Save expense');
   }
 
   await openTab('Profit');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '@tests/support/render-app';
-import { storeDrives, storeMidnightReading, listRowTexts } from '@tests/support/report-records';
+import { pressButton } from '@tests/support/render-app';
+import { listRowTexts, storeDrives, storeMidnightReading } from '@tests/support/report-records';
 import { getSharedPdf, openReports } from '@tests/support/report-steps';
 import { setPremiumStatus, startRuntime } from '@tests/support/start-runtime';
 
@@ -14,7 +14,7 @@ test('check 8: a report of two work drives lists their details and opens the sha
   ]);
   await openReports(app);
 
-  await press('Generate PDF');
+  await pressButton('Generate PDF');
 
   expect(app.services.sharing.sharedFiles).toEqual([
     {

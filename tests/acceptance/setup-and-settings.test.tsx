@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { startRuntimeWithHistory } from '@tests/support/backup-steps';
-import { answerDialog, launchApp, openTab, press, renderApp } from '@tests/support/render-app';
+import {
+  answerDialog,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+  selectRadio,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 
 test('check 4: with onboarding skipped, Dashboard shows zeros and the empty-drive message', async () => {
   await launchApp(await startRuntime());
 
-  await press('Skip setup');
+  await pressButton('Skip setup');
 
   for (const label of [
     'Profit: $0.00',
@@ -22,9 +29,9 @@ test('check 4: with onboarding skipped, Dashboard shows zeros and the empty-driv
 
 test('check 11: switching to Turkish changes every tab label without a restart', async () => {
   await renderApp();
-  await press('Settings');
+  await pressButton('Settings');
 
-  await press('Türkçe', 'radio');
+  await selectRadio('Türkçe');
 
   for (const label of ['Özet', 'Sürüşler', 'Teklifler', 'Giderler', 'Kâr']) {
     expect(screen.getByLabelText(label, { includeHiddenElements: true })).toHaveTextContent(
@@ -35,13 +42,13 @@ test('check 11: switching to Turkish changes every tab label without a restart',
 
 test('check 12: deleting all data returns to onboarding and empties the lists', async () => {
   const app = await renderApp(await startRuntimeWithHistory());
-  await press('Settings');
-  await press(/Delete all data/);
+  await pressButton('Settings');
+  await pressButton(/Delete all data/);
 
-  await press('Delete all data');
+  await pressButton('Delete all data');
   await answerDialog(app, true);
 
-  await press('Skip setup');
+  await pressButton('Skip setup');
   for (const [tab, emptyMessage] of [
     ['Drives', /^No drives/],
     ['Offers', /^No offers/],

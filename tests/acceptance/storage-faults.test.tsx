@@ -1,16 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import { createRuntime } from '@/app/runtime';
-import type { Backup } from '@/features/backup/backup-format';
 import { readRecords } from '@/features/backup/backup-repository';
-import { parseBackup } from '@/features/backup/parse-backup';
 import { restoreBackup } from '@/features/backup/replace-data';
 import { selectCriteria, updateCriteria } from '@/features/offers/offer-settings-slice';
 import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { updatePreferences } from '@/store/preferences-slice';
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
-import { exportText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
-import { addEarning } from '@tests/support/records';
-import { answerDialog, launchApp, press, renderApp, runAndSettle, typeText } from '@tests/support/render-app';
+import {
+  exportBackupText,
+  exportParsedBackup,
+  pickBackup,
+  startRuntimeWithHistory,
+} from '@tests/support/backup-steps';
+import { limitDatabaseSize } from '@tests/support/database-faults';
+import { storeEarning } from '@tests/support/money-records';
+import {
+  answerDialog,
+  launchApp,
+  pressButton,
+  renderApp,
+  setPreferences,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 
 const STORAGE_KEY = 'persist:state';
@@ -20,17 +31,12 @@ const SAVE_FAILED_MESSAGE = 'Couldn’t save. Free up some storage and try again
 async function startUsedRuntime() {
   const app = await startRuntime();
   app.store.dispatch(completeOnboarding());
-  addEarning(app.services.database, { amountCents: 8000 });
+  storeEarning(app.services.database, { amountCents: 8000 });
   return app;
 }
 
 function launchProcess(services: FakeServices) {
   return launchApp({ services, runtime: createRuntime(services) } as TestRuntime);
-}
-
-/** Stops the database file from growing, so that a large write fails with SQLITE_FULL. */
-function fillDisk({ database }: FakeServices) {
-  database.execSync('PRAGMA max_page_count = 1');
 }
 
 function expectOriginalProfit() {
@@ -39,22 +45,22 @@ function expectOriginalProfit() {
 
 describe('a full disk', () => {
   test('is reported when a setting cannot be stored', async () => {
-    const { store, services } = await renderApp();
-    jest.spyOn(services.stateStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    const app = await renderApp();
+    jest.spyOn(app.services.stateStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
-    await runAndSettle(() => store.dispatch(updatePreferences({ theme: 'dark' })));
+    await setPreferences(app, { theme: 'dark' });
 
     expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
   });
 
   test('is reported when a record cannot be stored, and the form keeps its text', async () => {
     const { services } = await renderApp();
-    await press('Add earnings');
+    await pressButton('Add earnings');
     await typeText('Pay before tips', '80');
     services.database.execSync('PRAGMA query_only = ON');
 
-    await press('Save earnings');
+    await pressButton('Save earnings');
 
     expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
     expect(screen.getByLabelText('Pay before tips')).toHaveDisplayValue('80');
@@ -65,10 +71,10 @@ describe('a full disk', () => {
     jest.spyOn(services.files, 'writeCacheFile').mockImplementation(() => {
       throw new Error('No space left on device');
     });
-    await press('Settings');
-    await press(/Export and restore/);
+    await pressButton('Settings');
+    await pressButton(/Export and restore/);
 
-    await press('Export a backup');
+    await pressButton('Export a backup');
 
     expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
     expect(screen.getByText('Never')).toBeVisible();
@@ -76,10 +82,10 @@ describe('a full disk', () => {
 
   test('is reported when a restore does not fit, and the records stay', async () => {
     const source = await startRuntime();
-    addEarning(source.services.database, { note: 'x'.repeat(1_000_000) });
-    const app = await pickBackup(await exportText(source), await startUsedRuntime());
+    storeEarning(source.services.database, { note: 'x'.repeat(1_000_000) });
+    const app = await pickBackup(await exportBackupText(source), await startUsedRuntime());
     const records = readRecords(app.services.database);
-    fillDisk(app.services);
+    limitDatabaseSize(app.services.database);
 
     await answerDialog(app, true);
 
@@ -104,7 +110,7 @@ describe('a failed read of the stored state', () => {
   test('loses nothing on a retry', async () => {
     await launchWithFailedRead();
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expectOriginalProfit();
   });
@@ -119,7 +125,7 @@ describe('invalid stored state', () => {
       editText(await services.stateStorage.getItem(STORAGE_KEY)),
     );
     const app = await launchProcess(services);
-    await press('Reset damaged settings');
+    await pressButton('Reset damaged settings');
     return app;
   }
 
@@ -161,7 +167,7 @@ describe('invalid stored state', () => {
 describe('a failed migration', () => {
   async function launchWithFailedMigration() {
     const services = await createFakeServices();
-    fillDisk(services);
+    limitDatabaseSize(services.database);
     return launchProcess(services);
   }
 
@@ -175,7 +181,7 @@ describe('a failed migration', () => {
     const { services } = await launchWithFailedMigration();
     services.database.execSync('PRAGMA max_page_count = 1000');
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
   });
@@ -208,8 +214,8 @@ describe('process death during a restore', () => {
   async function createSpanishBackup() {
     const source = await startRuntime();
     source.store.dispatch(updatePreferences({ language: 'es' }));
-    addEarning(source.services.database, { amountCents: 1500 });
-    return parseBackup(await exportText(source)) as Backup;
+    storeEarning(source.services.database, { amountCents: 1500 });
+    return exportParsedBackup(source);
   }
 
   test('before the commit leaves the earlier records and settings', async () => {
@@ -238,7 +244,7 @@ describe('process death during a restore', () => {
 });
 
 test('a restore that is committed is not shown as failed if tracking cannot resume', async () => {
-  const app = await pickBackup(await exportText(await startRuntimeWithHistory()));
+  const app = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
   jest.spyOn(app.services.notifications, 'showOngoing').mockRejectedValue(new Error('No channel'));
 
   await answerDialog(app, true);

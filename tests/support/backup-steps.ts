@@ -1,6 +1,8 @@
+import type { Backup } from '@/features/backup/backup-format';
 import { exportBackup } from '@/features/backup/export-backup';
+import { parseBackup } from '@/features/backup/parse-backup';
 import { insertSampleHistory } from '@dev/samples/sample-history';
-import { press, renderApp } from './render-app';
+import { pressButton, renderApp } from './render-app';
 import { startRuntime, type TestRuntime } from './start-runtime';
 
 /** Starts the app with a few records in every table. */
@@ -12,17 +14,21 @@ export async function startRuntimeWithHistory() {
 }
 
 /** Exports, and returns the text of the shared file. */
-export async function exportText({ store, services }: TestRuntime) {
+export async function exportBackupText({ store, services }: TestRuntime) {
   await store.dispatch(exportBackup());
   return services.files.cacheFiles.get(services.sharing.sharedFiles.at(-1)!.uri)!;
+}
+
+export async function exportParsedBackup(app: TestRuntime) {
+  return parseBackup(await exportBackupText(app)) as Backup;
 }
 
 /** Renders the app, and chooses a file with `text` on the Restore screen. */
 export async function pickBackup(text: string, testRuntime?: TestRuntime) {
   const app = await renderApp(testRuntime);
   app.services.files.setPickedFile(text);
-  await press('Settings');
-  await press(/Export and restore/);
-  await press('Choose a backup file');
+  await pressButton('Settings');
+  await pressButton(/Export and restore/);
+  await pressButton('Choose a backup file');
   return app;
 }

@@ -26,6 +26,11 @@ export function storeDrive({ services }: TestRuntime, overrides: Partial<Drive> 
   return drive;
 }
 
+/** Stores a finished drive whose start (latitude 30) and end (latitude 31) have no address yet. */
+export function storePendingDrive(app: TestRuntime, overrides: Partial<Drive> = {}) {
+  storeDrive(app, { id: 'drive', startLat: 30, startLon: -97, endLat: 31, endLon: -97, ...overrides });
+}
+
 export function storeReading(
   { services }: TestRuntime,
   miles: number,

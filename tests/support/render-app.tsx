@@ -3,6 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
+import { updatePreferences } from '@/store/preferences-slice';
+import { recordsApi, type RECORD_TAGS } from '@/store/records-api';
 import { emitAppState } from './app-state';
 import { startRuntime, type TestRuntime } from './start-runtime';
 
@@ -12,7 +14,12 @@ export async function runAndSettle(action: () => unknown = () => {}) {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-/** Renders the whole app with onboarding behind it, and with no data unless `app` is given. */
+/** Advances the fake timers by `durationMs`, and renders the resulting updates. */
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app with onboarding complete, and with no data unless `app` is given. */
 export async function renderApp(app?: TestRuntime) {
   const testRuntime = app ?? (await startRuntime());
   testRuntime.store.dispatch(completeOnboarding());
@@ -26,12 +33,26 @@ export async function launchApp(testRuntime: TestRuntime) {
   return testRuntime;
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  const element = await screen.findByRole(role, { name });
+export async function pressButton(name: string | RegExp) {
+  const element = await screen.findByRole('button', { name });
   await runAndSettle(() => fireEvent.press(element));
 }
 
-export async function typeText(label: string, text: string) {
+/** Presses twice with no render in between. */
+export async function doubleTapButton(name: string) {
+  const element = await screen.findByRole('button', { name });
+  await runAndSettle(() => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+}
+
+export async function selectRadio(name: string) {
+  const element = await screen.findByRole('radio', { name });
+  await runAndSettle(() => fireEvent.press(element));
+}
+
+export async function typeText(label: string | RegExp, text: string) {
   const element = await screen.findByLabelText(label);
   await runAndSettle(() => fireEvent.changeText(element, text));
 }
@@ -58,7 +79,7 @@ export async function pickDateTime(label: string, value: string) {
 }
 
 export async function pickOption(label: string, optionLabel: string) {
-  if (Platform.OS === 'ios') await press(new RegExp(`^${label}, `));
+  if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}, `));
   const picker = screen
     .UNSAFE_getAllByType(Picker)
     .findLast((element) => element.props.accessibilityLabel === label)!;
@@ -66,7 +87,16 @@ export async function pickOption(label: string, optionLabel: string) {
   await runAndSettle(() => picker.props.onValueChange(option.props.value));
 }
 
-/** Sends the app to the background and brings it back. */
+/** Changes the app state to background, then to active. */
 export function resumeApp() {
   return runAndSettle(() => ['background', 'active'].forEach(emitAppState));
+}
+
+export function setPreferences({ store }: TestRuntime, changes: Parameters<typeof updatePreferences>[0]) {
+  return runAndSettle(() => store.dispatch(updatePreferences(changes)));
+}
+
+/** Makes screens refetch after a test has written to the database directly. */
+export function invalidateRecords({ store }: TestRuntime, tag: (typeof RECORD_TAGS)[number]) {
+  return runAndSettle(() => store.dispatch(recordsApi.util.invalidateTags([tag])));
 }

@@ -1,18 +1,13 @@
-import { act } from '@testing-library/react-native';
-import { openTab, press, renderApp } from './render-app';
+import { openTab, pressButton, renderApp } from './render-app';
 import type { TestRuntime } from './start-runtime';
 
 export async function openReports(app: TestRuntime) {
   await renderApp(app);
   await openTab('Profit');
-  await press(/Mileage report/);
+  await pressButton(/Mileage report/);
 }
 
 /** The request behind the PDF that the share sheet last received. */
 export function getSharedPdf({ services }: TestRuntime) {
   return services.pdf.documents.get(services.sharing.sharedFiles.at(-1)!.uri)!;
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

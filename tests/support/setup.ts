@@ -26,7 +26,7 @@ beforeEach(() => {
 
 afterEach(() => expect(consoleMessages).toEqual([]));
 
-/** Sunday, January 10, 2027, at noon. Time stands still unless a test advances it. */
+/** Sunday, January 10, 2027, at noon. The clock changes only when a test advances it. */
 beforeEach(() => {
   jest.useFakeTimers({
     now: new Date(2027, 0, 10, 12),

@@ -1,8 +1,6 @@
 import { createRuntime } from '@/app/runtime';
 import { grantReaderConsent } from '@/features/offers/offer-settings-slice';
-import { recordOfferReading } from '@/features/offers/record-offer-reading';
 import type { EntitlementStatus } from '@/features/subscription/entitlement-slice';
-import type { OfferReading } from '@/services/offer-reader';
 import { applyPremiumStatus } from '@dev/fakes/apply-premium-status';
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
 
@@ -26,22 +24,4 @@ export async function startReaderRuntime(overrides: Partial<FakeServices> = {}) 
   app.services.offerReader?.status.set({ isEnabled: true, isConnected: true });
   setPremiumStatus(app, 'active');
   return app;
-}
-
-export function buildReading(overrides: Partial<OfferReading> = {}): OfferReading {
-  return {
-    readingId: 1,
-    seenAtMs: Date.now(),
-    platform: 'doordash',
-    payoutCents: 1200,
-    miles: 8,
-    minutes: 20,
-    isTimeEstimated: false,
-    isAddOn: false,
-    ...overrides,
-  };
-}
-
-export function sendReading({ runtime }: TestRuntime, overrides: Partial<OfferReading> = {}) {
-  return runtime.runTask(recordOfferReading(buildReading(overrides)));
 }

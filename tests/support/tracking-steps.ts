@@ -1,7 +1,7 @@
-import type { Drive } from '@/features/drives/drive';
 import { recordLocationBatch } from '@/features/tracking/record-location-batch';
 import type { LocationFix } from '@/services/location';
 import { createSimulatedCar, METERS_PER_DEGREE_LAT, splitIntoBatches } from '@dev/samples/simulated-car';
+import { listStoredDrives } from './drive-records';
 import type { TestRuntime } from './start-runtime';
 
 export function createCar() {
@@ -24,17 +24,13 @@ export function moveNorth(fix: LocationFix, meters: number): LocationFix {
   return { ...fix, lat: fix.lat + meters / METERS_PER_DEGREE_LAT };
 }
 
-export function listDrives({ services }: TestRuntime) {
-  return services.database.getAllSync<Drive>('SELECT * FROM drives ORDER BY startAtMs', []);
-}
-
 /** Each drive's distance, to a hundredth of a mile. */
 export function listMiles(app: TestRuntime) {
-  return listDrives(app).map((drive) => Number(drive.distanceMiles.toFixed(2)));
+  return listStoredDrives(app).map((drive) => Number(drive.distanceMiles.toFixed(2)));
 }
 
 export function listStatuses(app: TestRuntime) {
-  return listDrives(app).map((drive) => drive.status);
+  return listStoredDrives(app).map((drive) => drive.status);
 }
 
 export function countTrackPoints({ services }: TestRuntime) {

@@ -1,7 +1,8 @@
 import { deleteDrive, getDrive } from '@/features/drives/drive-repository';
 import { HttpStatusError } from '@/services/fetch-json';
 import { updatePreferences } from '@/store/preferences-slice';
-import { savePendingDrive } from '@tests/support/address-steps';
+import { failNextDatabaseCall } from '@tests/support/database-faults';
+import { storePendingDrive } from '@tests/support/drive-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { resolvePendingAddresses } from './resolve-pending-addresses';
 
@@ -9,7 +10,7 @@ const ONLY_END_PENDING = { startAddress: 'Home' };
 
 async function startQueue(driveOverrides = {}) {
   const app = await startRuntime();
-  savePendingDrive(app, driveOverrides);
+  storePendingDrive(app, driveOverrides);
   const reverse = jest
     .spyOn(app.services.geocoder, 'reverse')
     .mockImplementation(async (lat) => `${lat} Main St`);
@@ -67,7 +68,7 @@ test.each([
 
 test('leaves endpoints pending in a build with no geocoder', async () => {
   const app = await startRuntime({ geocoder: null });
-  savePendingDrive(app);
+  storePendingDrive(app);
 
   await runQueue(app);
 
@@ -85,7 +86,7 @@ test('saves the coordinates as the address when there is no result', async () =>
 
 test('looks up the newest drive first', async () => {
   const { app, reverse } = await startQueue();
-  savePendingDrive(app, { ...ONLY_END_PENDING, id: 'newer', startAtMs: Date.now(), endLat: 40 });
+  storePendingDrive(app, { ...ONLY_END_PENDING, id: 'newer', startAtMs: Date.now(), endLat: 40 });
 
   await runQueue(app);
 
@@ -97,7 +98,7 @@ describe('during a lookup', () => {
     const { app, database } = await startQueue(ONLY_END_PENDING);
 
     const run = runQueue(app);
-    savePendingDrive(app, { ...ONLY_END_PENDING, endAddress: 'Airport' });
+    storePendingDrive(app, { ...ONLY_END_PENDING, endAddress: 'Airport' });
     await run;
 
     expect(getDrive(database, 'drive').endAddress).toBe('Airport');
@@ -107,7 +108,7 @@ describe('during a lookup', () => {
     const { app, database } = await startQueue(ONLY_END_PENDING);
 
     const run = runQueue(app);
-    savePendingDrive(app, { ...ONLY_END_PENDING, endLat: 32 });
+    storePendingDrive(app, { ...ONLY_END_PENDING, endLat: 32 });
     await run;
 
     expect(getDrive(database, 'drive').endAddress).toBe('32 Main St');
@@ -153,7 +154,7 @@ describe('after a failure', () => {
 
   test('a failing server gets one request in 10 seconds, however many endpoints are pending', async () => {
     const queue = await startQueue();
-    for (let index = 0; index < 20; index += 1) savePendingDrive(queue.app, { id: `drive-${index}` });
+    for (let index = 0; index < 20; index += 1) storePendingDrive(queue.app, { id: `drive-${index}` });
     queue.reverse.mockRejectedValue(new HttpStatusError(429));
 
     expect(await getRequestSeconds(queue, 31)).toEqual([0, 10, 20, 30]);
@@ -161,7 +162,7 @@ describe('after a failure', () => {
 
   test('an endpoint that always fails does not block the others', async () => {
     const { app, database, reverse } = await startQueue();
-    savePendingDrive(app, { ...ONLY_END_PENDING, id: 'failing', startAtMs: Date.now(), endLat: 40 });
+    storePendingDrive(app, { ...ONLY_END_PENDING, id: 'failing', startAtMs: Date.now(), endLat: 40 });
     reverse.mockImplementation(async (lat) =>
       lat === 40 ? Promise.reject(new HttpStatusError(500)) : 'Found',
     );
@@ -219,7 +220,7 @@ test('starts no lookup that could outlast a background task', async () => {
 
 test('makes at most 10 requests in a run', async () => {
   const { app, reverse } = await startQueue();
-  for (let index = 0; index < 20; index += 1) savePendingDrive(app, { id: `drive-${index}` });
+  for (let index = 0; index < 20; index += 1) storePendingDrive(app, { id: `drive-${index}` });
 
   await runQueue(app);
 
@@ -228,9 +229,7 @@ test('makes at most 10 requests in a run', async () => {
 
 test('recovers from a database error without rejecting', async () => {
   const { app, database } = await startQueue();
-  jest.spyOn(database, 'getFirstSync').mockImplementationOnce(() => {
-    throw new Error('disk I/O error');
-  });
+  failNextDatabaseCall(app, 'getFirstSync');
   await runQueue(app);
 
   await runQueue(app);

@@ -1,18 +1,18 @@
-import { act } from '@testing-library/react-native';
 import { getDrive } from '@/features/drives/drive-repository';
-import { recordsApi } from '@/store/records-api';
 import { setOnline } from '@dev/fakes/fake-connectivity';
-import { savePendingDrive } from '@tests/support/address-steps';
-import { renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
-
-function advanceSeconds(seconds) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-}
+import { storePendingDrive } from '@tests/support/drive-records';
+import {
+  advanceTime,
+  invalidateRecords,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+} from '@tests/support/render-app';
 
 /** Also invalidates the cache, as every write of a drive does. */
 function addPendingDrive(app) {
-  savePendingDrive(app);
-  return runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+  storePendingDrive(app);
+  return invalidateRecords(app, 'Drive');
 }
 
 function getEndAddress({ services }) {
@@ -23,7 +23,7 @@ test('looks up a newly pending endpoint within seconds', async () => {
   const app = await renderApp();
 
   await addPendingDrive(app);
-  await advanceSeconds(3);
+  await advanceTime(3000);
 
   expect(getEndAddress(app)).toBe('823 Orrin Pkwy, Austin, TX');
 });
@@ -32,7 +32,7 @@ test('does not poll while no address is pending', async () => {
   const app = await renderApp();
   const getFirstSync = jest.spyOn(app.services.database, 'getFirstSync');
 
-  await advanceSeconds(30);
+  await advanceTime(30_000);
 
   expect(getFirstSync).not.toHaveBeenCalledWith(
     expect.stringContaining('pendingAddresses'),
@@ -42,7 +42,7 @@ test('does not poll while no address is pending', async () => {
 
 test('looks up pending endpoints when the app resumes', async () => {
   const app = await renderApp();
-  savePendingDrive(app);
+  storePendingDrive(app);
 
   await resumeApp();
 
@@ -53,7 +53,7 @@ test('retries at once on reconnect, whatever the backoff', async () => {
   const app = await renderApp();
   app.services.geocoder.response.set('server error');
   await addPendingDrive(app);
-  await advanceSeconds(400);
+  await advanceTime(400_000);
   app.services.geocoder.response.set('address');
   setOnline(app.services, false);
 
@@ -66,10 +66,10 @@ test('retries within a minute when coverage returns with no reconnect event', as
   const app = await renderApp();
   app.services.geocoder.response.set('timeout');
   await addPendingDrive(app);
-  await advanceSeconds(600);
+  await advanceTime(600_000);
 
   app.services.geocoder.response.set('address');
-  await advanceSeconds(60);
+  await advanceTime(60_000);
 
   expect(getEndAddress(app)).toBe('823 Orrin Pkwy, Austin, TX');
 });

@@ -1,11 +1,11 @@
-import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { exportBackupText, startRuntimeWithHistory } from '@tests/support/backup-steps';
 import { parseBackup } from './parse-backup';
 import { readBackupFile } from './read-backup-file';
 
 let text: string;
 
 beforeEach(async () => {
-  text = await exportText(await startRuntimeWithHistory());
+  text = await exportBackupText(await startRuntimeWithHistory());
 });
 
 function parseEdited(editJson) {

@@ -1,23 +1,22 @@
 import * as fc from 'fast-check';
 import { selectHasReaderConsent } from '@/features/offers/offer-settings-slice';
 import { selectLanguage, updatePreferences } from '@/store/preferences-slice';
-import { exportText, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { exportBackupText, exportParsedBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
 import { storeDrive } from '@tests/support/drive-records';
-import { addEarning, addExpense } from '@tests/support/records';
-import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
-import { TABLE_NAMES, type Backup } from './backup-format';
+import { storeEarning, storeExpense } from '@tests/support/money-records';
+import { sendReading } from '@tests/support/offer-readings';
+import { startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
+import { TABLE_NAMES } from './backup-format';
 import { readRecords } from './backup-repository';
-import { parseBackup } from './parse-backup';
 import { deleteAllData, restoreBackup } from './replace-data';
 
-const exportAndParse = async (app) => parseBackup(await exportText(app)) as Backup;
 const dumpTables = (database) =>
   TABLE_NAMES.map((name) => database.getAllSync(`SELECT * FROM ${name} ORDER BY id`, []));
 
 async function createTurkishBackup() {
   const app = await startRuntimeWithHistory();
   app.store.dispatch(updatePreferences({ language: 'tr' }));
-  return exportAndParse(app);
+  return exportParsedBackup(app);
 }
 
 test('export, delete all and restore gives identical records', () => {
@@ -33,12 +32,12 @@ test('export, delete all and restore gives identical records', () => {
       const app = await startRuntimeWithHistory();
       const { database } = app.services;
       for (const [index, { note, startAddress, cents, miles }] of events.entries()) {
-        addEarning(database, { id: `earning-${index}`, note, amountCents: cents });
-        addExpense(database, { note, amountCents: cents });
+        storeEarning(database, { id: `earning-${index}`, note, amountCents: cents });
+        storeExpense(database, { note, amountCents: cents });
         storeDrive(app, { note, startAddress, distanceMiles: miles, earningId: `earning-${index}` });
       }
       const tables = dumpTables(database);
-      const backup = await exportAndParse(app);
+      const backup = await exportParsedBackup(app);
 
       await app.store.dispatch(deleteAllData());
       await app.store.dispatch(restoreBackup(backup));
@@ -50,14 +49,16 @@ test('export, delete all and restore gives identical records', () => {
 });
 
 test('an export has neither track points nor the entitlement', async () => {
-  expect(await exportText(await startRuntimeWithHistory())).not.toMatch(/trackPoints|accuracyM|entitlement/);
+  expect(await exportBackupText(await startRuntimeWithHistory())).not.toMatch(
+    /trackPoints|accuracyM|entitlement/,
+  );
 });
 
 test('a drive in progress is exported as finished', async () => {
   const app = await startRuntime();
   storeDrive(app, { status: 'recording', endAtMs: null });
 
-  expect((await exportAndParse(app)).records.drives).toMatchObject([
+  expect((await exportParsedBackup(app)).records.drives).toMatchObject([
     { status: 'finished', endAtMs: Date.now() },
   ]);
 });
@@ -72,7 +73,7 @@ describe('restore', () => {
   });
 
   test('does not carry consent to offer reading to another phone', async () => {
-    const backup = await exportAndParse(await startReaderRuntime());
+    const backup = await exportParsedBackup(await startReaderRuntime());
     const { store } = await startRuntime();
 
     await store.dispatch(restoreBackup(backup));
@@ -84,7 +85,7 @@ describe('restore', () => {
     const backup = await createTurkishBackup();
     backup.records.drives[0].note = 'x'.repeat(1_000_000);
     const { store, services } = await startRuntime();
-    addExpense(services.database, { amountCents: 4000 });
+    storeExpense(services.database, { amountCents: 4000 });
     const tables = dumpTables(services.database);
     services.database.execSync('PRAGMA max_page_count = 100');
 
@@ -130,7 +131,7 @@ describe('delete all data', () => {
 
   test('deletes generated files', async () => {
     const app = await startRuntimeWithHistory();
-    await exportText(app);
+    await exportBackupText(app);
 
     await app.store.dispatch(deleteAllData());
 

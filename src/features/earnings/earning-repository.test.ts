@@ -1,6 +1,7 @@
-import { upsertRow } from '@/database/database';
-import { buildEarning } from '@tests/support/records';
-import { sendReading, startReaderRuntime } from '@tests/support/start-runtime';
+import { storeDrive } from '@tests/support/drive-records';
+import { buildEarning } from '@tests/support/money-records';
+import { sendReading } from '@tests/support/offer-readings';
+import { startReaderRuntime } from '@tests/support/start-runtime';
 import {
   deleteEarning,
   getEarning,
@@ -16,26 +17,12 @@ async function createLinkedEarning() {
   const { database } = app.services;
   await sendReading(app);
   const offerId = database.getFirstSync('SELECT id FROM offers', []).id;
-  const vehicleId = database.getFirstSync('SELECT id FROM vehicles', []).id;
   saveEarning(database, buildEarning({ offerId }));
-  for (const id of ['pickup', 'trip']) {
-    upsertRow(database, 'drives', {
-      id,
-      vehicleId,
-      category: id,
-      localDate: '2027-01-10',
-      startAtMs: 0,
-      status: 'finished',
-      origin: 'manual',
-      distanceMiles: 1,
-      isOdoStartTyped: false,
-      isOdoEndTyped: false,
-      earningId: 'earning',
-    });
-  }
-  const listLinks = () =>
+  storeDrive(app, { id: 'pickup', category: 'pickup', earningId: 'earning' });
+  storeDrive(app, { id: 'trip', category: 'trip', earningId: 'earning' });
+  const listLinkedEarningIds = () =>
     database.getAllSync('SELECT earningId FROM drives ORDER BY id', []).map((row) => row.earningId);
-  return { database, offerId, listLinks };
+  return { database, offerId, listLinkedEarningIds };
 }
 
 async function createDatabase(earnings) {
@@ -45,28 +32,28 @@ async function createDatabase(earnings) {
 }
 
 test('editing an earning keeps its drive links', async () => {
-  const { database, offerId, listLinks } = await createLinkedEarning();
+  const { database, offerId, listLinkedEarningIds } = await createLinkedEarning();
 
   saveEarning(database, buildEarning({ offerId, amountCents: 1 }));
 
-  expect(listLinks()).toEqual(['earning', 'earning']);
+  expect(listLinkedEarningIds()).toEqual(['earning', 'earning']);
 });
 
 test('deleting an earning unlinks its drives', async () => {
-  const { database, listLinks } = await createLinkedEarning();
+  const { database, listLinkedEarningIds } = await createLinkedEarning();
 
   deleteEarning(database, 'earning');
 
-  expect(listLinks()).toEqual([null, null]);
+  expect(listLinkedEarningIds()).toEqual([null, null]);
 });
 
 describe('restoreEarnings', () => {
   test('restores the drive links', async () => {
-    const { database, listLinks } = await createLinkedEarning();
+    const { database, listLinkedEarningIds } = await createLinkedEarning();
 
     restoreEarnings(database, [deleteEarning(database, 'earning')]);
 
-    expect(listLinks()).toEqual(['earning', 'earning']);
+    expect(listLinkedEarningIds()).toEqual(['earning', 'earning']);
   });
 
   test('restores the offer link', async () => {
@@ -78,14 +65,14 @@ describe('restoreEarnings', () => {
   });
 
   test('leaves a drive that was relinked in the meantime', async () => {
-    const { database, listLinks } = await createLinkedEarning();
+    const { database, listLinkedEarningIds } = await createLinkedEarning();
     const deletion = deleteEarning(database, 'earning');
     saveEarning(database, buildEarning({ id: 'newer' }));
     database.execSync("UPDATE drives SET earningId = 'newer' WHERE id = 'trip'");
 
     restoreEarnings(database, [deletion]);
 
-    expect(listLinks()).toEqual(['earning', 'newer']);
+    expect(listLinkedEarningIds()).toEqual(['earning', 'newer']);
   });
 
   test.each([

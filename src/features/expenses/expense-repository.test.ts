@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { buildExpense } from '@tests/support/records';
+import { buildExpense } from '@tests/support/money-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { getExpensePage, saveExpense } from './expense-repository';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createFormatter } from '@/i18n/formatter';
-import { buildReading } from '@tests/support/start-runtime';
+import { buildReading } from '@tests/support/offer-readings';
 import { createOffer } from './create-offer';
 import { evaluateOffer } from './evaluate-offer';
 import { formatDistanceRate } from './format-offer';

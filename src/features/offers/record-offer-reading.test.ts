@@ -1,9 +1,5 @@
-import {
-  sendReading,
-  setPremiumStatus,
-  startReaderRuntime,
-  startRuntime,
-} from '@tests/support/start-runtime';
+import { sendReading } from '@tests/support/offer-readings';
+import { setPremiumStatus, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 import { getOfferPage, updateOffer } from './offer-repository';
 import { setPlatformEnabled, updateCriteria } from './offer-settings-slice';
 

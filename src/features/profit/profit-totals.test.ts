@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { getPeriodRange } from '@/units/period';
 import { getLocalDate, MS_PER_HOUR } from '@/units/time';
 import { storeDrive } from '@tests/support/drive-records';
-import { addEarning, addExpense } from '@tests/support/records';
+import { storeEarning, storeExpense } from '@tests/support/money-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { setTimeZone } from '@tests/support/time-zone';
 import { profitApi } from './profit-api';
@@ -38,8 +38,8 @@ function checkHistories(checkHistory) {
       const { database } = app.services;
       const boundaryMs = new Date(boundary).getTime();
       for (const { offsetMs, amountCents, tipsCents, expenseCents, eighthsOfMile } of events) {
-        addEarning(database, { earnedAtMs: boundaryMs + offsetMs, amountCents, tipsCents });
-        addExpense(database, { spentAtMs: boundaryMs + offsetMs, amountCents: expenseCents });
+        storeEarning(database, { earnedAtMs: boundaryMs + offsetMs, amountCents, tipsCents });
+        storeExpense(database, { spentAtMs: boundaryMs + offsetMs, amountCents: expenseCents });
         storeDrive(app, { startAtMs: boundaryMs + offsetMs, distanceMiles: eighthsOfMile / 8 });
       }
       await checkHistory({ ...app, database, date: getLocalDate(boundaryMs + events[0].offsetMs) });
@@ -113,7 +113,7 @@ describe.each([
 
 test('a record stays on its day after a change of time zone', async () => {
   const { database } = (await startRuntime()).services;
-  addEarning(database, { earnedAtMs: new Date('2026-12-31T22:00').getTime(), amountCents: 5000 });
+  storeEarning(database, { earnedAtMs: new Date('2026-12-31T22:00').getTime(), amountCents: 5000 });
 
   setTimeZone('Europe/Istanbul');
 

@@ -1,5 +1,5 @@
 import { createFormatter } from '@/i18n/formatter';
-import { storeDrives, storeVehicleFields, loadTestReport } from '@tests/support/report-records';
+import { loadTestReport, storeDrives, storeVehicleFields } from '@tests/support/report-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { createReportFileName } from './format-report';
 

@@ -1,8 +1,9 @@
 import { MS_PER_MINUTE } from '@/units/time';
 import { createSimulatedCar } from '@dev/samples/simulated-car';
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import { setTimeZone } from '@tests/support/time-zone';
-import { createCar, listDrives, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
+import { createCar, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
 import { recordLocationBatch } from './record-location-batch';
 import { changeTrackingSettings, handleAppResume, startManualDrive } from './tracking-commands';
 
@@ -75,7 +76,9 @@ test('keeps a drive whole and on its start date when the time zone changes', asy
   setTimeZone('Pacific/Kiritimati');
   await sendFixes(app, [...car.drive(2), ...car.park(6)]);
 
-  expect(listDrives(app)).toMatchObject([{ localDate: '2027-01-10', distanceMiles: expect.closeTo(5) }]);
+  expect(listStoredDrives(app)).toMatchObject([
+    { localDate: '2027-01-10', distanceMiles: expect.closeTo(5) },
+  ]);
 });
 
 test('dates a new drive in the new time zone', async () => {
@@ -83,5 +86,5 @@ test('dates a new drive in the new time zone', async () => {
 
   await sendFixes(app, [...car.drive(2), ...car.park(6)]);
 
-  expect(listDrives(app)).toMatchObject([{ localDate: '2027-01-11' }]);
+  expect(listStoredDrives(app)).toMatchObject([{ localDate: '2027-01-11' }]);
 });

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import type { LocationFix } from '@/services/location';
 import { splitIntoBatches } from '@dev/samples/simulated-car';
-import { simulateFullDisk } from '@tests/support/full-disk';
-import { press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
-import { showFixes } from '@tests/support/show-fixes';
+import { simulateFullDisk } from '@tests/support/database-faults';
+import { pressButton, renderApp, resumeApp, runAndSettle, selectRadio } from '@tests/support/render-app';
+import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import { advanceClockTo, createCar, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
 
@@ -17,9 +17,9 @@ beforeEach(async () => {
 });
 
 describe('with a full disk', () => {
-  let freeDisk: () => void;
+  let freeDiskSpace: () => void;
 
-  async function showRejectedFixes(fixes: LocationFix[]) {
+  async function sendRejectedFixes(fixes: LocationFix[]) {
     for (const batch of splitIntoBatches(fixes)) {
       await act(() => expect(sendFixes(app, batch)).rejects.toThrow('disk is full'));
     }
@@ -28,8 +28,8 @@ describe('with a full disk', () => {
 
   beforeEach(async () => {
     await renderApp(app);
-    freeDisk = simulateFullDisk(app);
-    await showRejectedFixes(car.drive(1));
+    freeDiskSpace = simulateFullDisk(app);
+    await sendRejectedFixes(car.drive(1));
   });
 
   test('the stored miles are unchanged', () => {
@@ -45,28 +45,28 @@ describe('with a full disk', () => {
   });
 
   test('the warnings end with the first batch that is saved', async () => {
-    freeDisk();
+    freeDiskSpace();
 
-    await showFixes(app, car.park(0.5));
+    await sendFixesAndSettle(app, car.park(0.5));
 
     expect(screen.queryByText(/Free up some storage/)).toBeNull();
     expect(app.services.notifications.ongoing.get()?.title).toBe('Work mode · Other business');
   });
 
   test('Off still stops location updates', async () => {
-    await press('Off', 'radio');
+    await selectRadio('Off');
 
     expect(app.services.location.updates.get()).toBeNull();
   });
 
   test('no distance covered while Off counts', async () => {
-    await press('Off', 'radio');
+    await selectRadio('Off');
     car.drive(5);
     advanceClockTo(car.getFix().timestampMs);
-    await press('Work', 'radio');
-    freeDisk();
+    await selectRadio('Work');
+    freeDiskSpace();
 
-    await showFixes(app, car.park(6));
+    await sendFixesAndSettle(app, car.park(6));
 
     expect(listMiles(app)).toEqual([2]);
   });
@@ -78,7 +78,7 @@ describe('after process death during a drive', () => {
     advanceClockTo(car.getFix().timestampMs);
     app = await renderApp(await startRuntime(app.services));
 
-    await showFixes(app, [...car.drive(1), ...car.park(6)]);
+    await sendFixesAndSettle(app, [...car.drive(1), ...car.park(6)]);
 
     expect(listMiles(app)).toEqual([6]);
   });
@@ -88,7 +88,7 @@ describe('after process death during a drive', () => {
     advanceClockTo(car.getFix().timestampMs);
     app = await renderApp(await startRuntime(app.services));
 
-    await showFixes(app, car.park(1));
+    await sendFixesAndSettle(app, car.park(1));
 
     expect(listMiles(app)).toEqual([2]);
     expect(screen.getByText('Add the missing drive')).toBeVisible();
@@ -112,9 +112,9 @@ describe('after location access is revoked during a drive', () => {
   });
 
   test('recording resumes once access is granted', async () => {
-    await press(/Allow location/);
+    await pressButton(/Allow location/);
 
-    await showFixes(app, [...car.park(1), ...car.drive(3), ...car.park(6)]);
+    await sendFixesAndSettle(app, [...car.park(1), ...car.drive(3), ...car.park(6)]);
 
     expect(listMiles(app)).toEqual([2, 3]);
   });

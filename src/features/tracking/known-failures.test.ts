@@ -1,13 +1,7 @@
 // Failures that other trackers have shipped. Those that need a screen are in components/TrackingCard.test.tsx.
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
-import {
-  advanceClockTo,
-  createCar,
-  listDrives,
-  listMiles,
-  listStatuses,
-  sendFixes,
-} from '@tests/support/tracking-steps';
+import { advanceClockTo, createCar, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
 import { recordLocationBatch } from './record-location-batch';
 import { checkDriveTimeout } from './tracking-commands';
 
@@ -38,7 +32,7 @@ test('fixes that arrive after the clock has ended their drive continue it', asyn
 
   await sendFixes(app, delayedFixes);
 
-  expect(listDrives(app)).toMatchObject([
+  expect(listStoredDrives(app)).toMatchObject([
     { status: 'finished', distanceMiles: expect.closeTo(7), endLat: car.getFix().lat },
   ]);
 });
@@ -102,7 +96,7 @@ test('a drive starts at the parking fix, not at the first moving fix', async () 
 
   await sendFixes(app, car.drive(1));
 
-  expect(listDrives(app)).toMatchObject([{ startLat: lat, startLon: lon, startAtMs: timestampMs }]);
+  expect(listStoredDrives(app)).toMatchObject([{ startLat: lat, startLon: lon, startAtMs: timestampMs }]);
 });
 
 test('fixes dated 1,024 weeks in the past are given their real date', async () => {
@@ -111,7 +105,9 @@ test('fixes dated 1,024 weeks in the past are given their real date', async () =
 
   await sendFixes(app, [...fixes, ...car.park(6)]);
 
-  expect(listDrives(app)).toMatchObject([{ localDate: '2027-01-10', distanceMiles: expect.closeTo(3) }]);
+  expect(listStoredDrives(app)).toMatchObject([
+    { localDate: '2027-01-10', distanceMiles: expect.closeTo(3) },
+  ]);
 });
 
 test('a fix dated in the future does not block later fixes', async () => {

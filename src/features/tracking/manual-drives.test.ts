@@ -1,5 +1,6 @@
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
-import { createCar, listDrives, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
+import { createCar, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
 import { changeTrackingSettings, startManualDrive, stopActiveDrive } from './tracking-commands';
 
 let app: TestRuntime;
@@ -19,7 +20,7 @@ describe('manual drives', () => {
     await sendFixes(app, [...car.drive(1), ...car.park(119), ...car.drive(1)], 500);
     await runTask(stopActiveDrive());
 
-    expect(listDrives(app)).toMatchObject([
+    expect(listStoredDrives(app)).toMatchObject([
       { origin: 'manual', status: 'finished', distanceMiles: expect.closeTo(2) },
     ]);
   });

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
 import { splitIntoBatches } from '@dev/samples/simulated-car';
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import {
   advanceClockTo,
   countTrackPoints,
   createCar,
-  listDrives,
   listMiles,
   moveNorth,
   sendFixes,
@@ -44,7 +44,7 @@ function startApp() {
 }
 
 const listComparableDrives = (app: TestRuntime) =>
-  listDrives(app).map(({ id, vehicleId, ...drive }) => drive);
+  listStoredDrives(app).map(({ id, vehicleId, ...drive }) => drive);
 
 test('gives the same drives for any batch size, with a process death after every batch', async () => {
   await fc.assert(
@@ -95,7 +95,7 @@ test('leaves only finished, ordered drives within the driven distance after any 
       }
       await app.runtime.runTask(stopActiveDrive());
 
-      const drives = listDrives(app);
+      const drives = listStoredDrives(app);
       const drivenMiles = steps.reduce((total, [leg]) => total + leg.miles, 0);
       expect(
         drives.filter(({ status, startAtMs, endAtMs }) => status !== 'finished' || endAtMs! <= startAtMs),
@@ -194,7 +194,7 @@ describe('after the clock has ended a drive that delayed fixes continue', () => 
     const delayedFixes = [...car.drive(5), ...car.park(6)];
     advanceClockTo(car.getFix().timestampMs);
     await app.runtime.runTask(checkDriveTimeout());
-    return { app, delayedFixes, drive: getDrive(app.services.database, listDrives(app)[0]!.id)! };
+    return { app, delayedFixes, drive: getDrive(app.services.database, listStoredDrives(app)[0]!.id)! };
   }
 
   test('keeps the edits that the driver has made', async () => {

@@ -1,13 +1,7 @@
 import { updatePreferences } from '@/store/preferences-slice';
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
-import {
-  advanceClockTo,
-  createCar,
-  listDrives,
-  listMiles,
-  listStatuses,
-  sendFixes,
-} from '@tests/support/tracking-steps';
+import { advanceClockTo, createCar, listMiles, listStatuses, sendFixes } from '@tests/support/tracking-steps';
 import {
   applyTrackingSettings,
   changeTrackingSettings,
@@ -25,7 +19,7 @@ let car: ReturnType<typeof createCar>;
 
 const runTask = (task) => app.runtime.runTask(task);
 const listParts = () =>
-  listDrives(app).map(({ category, distanceMiles }) => [category, Number(distanceMiles.toFixed(2))]);
+  listStoredDrives(app).map(({ category, distanceMiles }) => [category, Number(distanceMiles.toFixed(2))]);
 
 beforeEach(async () => {
   app = await startRuntime({ geocoder: null });

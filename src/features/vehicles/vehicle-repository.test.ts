@@ -1,4 +1,3 @@
-import { upsertRow } from '@/database/database';
 import {
   getJanuaryMs,
   listOdometerRanges,
@@ -6,6 +5,7 @@ import {
   storeReading,
   storeVehicle,
 } from '@tests/support/drive-records';
+import { storeExpense } from '@tests/support/money-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import { vehicleApi } from './vehicle-api';
 import {
@@ -22,17 +22,6 @@ async function startWithVan() {
   return { app, database: app.services.database };
 }
 
-function storeExpense({ services }: TestRuntime, vehicleId: string) {
-  const expense = {
-    id: 'gas',
-    localDate: '2027-01-10',
-    spentAtMs: Date.now(),
-    category: 'gas',
-    amountCents: 4000,
-  };
-  upsertRow(services.database, 'expenses', { ...expense, vehicleId });
-}
-
 test('deletes a vehicle with no records', async () => {
   const { database } = await startWithVan();
 
@@ -43,7 +32,7 @@ test('deletes a vehicle with no records', async () => {
 
 test.each([
   ['a drive', (app) => storeDrive(app, { vehicleId: 'Van' })],
-  ['an expense', (app) => storeExpense(app, 'Van')],
+  ['an expense', (app) => storeExpense(app.services.database, { vehicleId: 'Van' })],
   ['a reading', (app) => storeReading(app, 1000, Date.now(), 'Van')],
 ])('archives a vehicle with %s', async (_case, storeRecord) => {
   const { app, database } = await startWithVan();

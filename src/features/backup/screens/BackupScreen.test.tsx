@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { exportText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
-import { addExpense } from '@tests/support/records';
-import { answerDialog, openTab, press, renderApp } from '@tests/support/render-app';
+import { exportBackupText, pickBackup, startRuntimeWithHistory } from '@tests/support/backup-steps';
+import { storeExpense } from '@tests/support/money-records';
+import { answerDialog, openTab, pressButton, renderApp } from '@tests/support/render-app';
 import { startReaderRuntime } from '@tests/support/start-runtime';
 import { readRecords } from '../backup-repository';
 
 test('shows what a backup holds before restoring it', async () => {
-  const { services } = await pickBackup(await exportText(await startRuntimeWithHistory()));
+  const { services } = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
 
   expect(services.dialogs.openDialog.get()?.message).toContain(
     'Offers: 4\nEarnings: 2\nExpenses: 2\nDrives: 3',
@@ -17,7 +17,7 @@ test.each([
   [true, 3],
   [false, 0],
 ])('answering %s to the question leaves %d drives', async (isConfirmed, driveCount) => {
-  const app = await pickBackup(await exportText(await startRuntimeWithHistory()));
+  const app = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
 
   await answerDialog(app, isConfirmed);
 
@@ -32,13 +32,13 @@ test('names the cause when a file is not a backup', async () => {
 
 test('the reminder leads to an export', async () => {
   const app = await startReaderRuntime();
-  addExpense(app.services.database, { spentAtMs: new Date(2026, 10, 1).getTime() });
-  addExpense(app.services.database, {});
+  storeExpense(app.services.database, { spentAtMs: new Date(2026, 10, 1).getTime() });
+  storeExpense(app.services.database, {});
   await renderApp(app);
-  await press('1 more notice');
+  await pressButton('1 more notice');
 
-  await press(/Over 30 days of records/);
-  await press('Export a backup');
+  await pressButton(/Over 30 days of records/);
+  await pressButton('Export a backup');
 
   expect(app.services.sharing.sharedFiles).toMatchObject([
     { uri: 'file:///cache/Worthmile-backup-2027-01-10.json' },
@@ -55,7 +55,7 @@ test('every tab opens after restoring values that are valid but implausible', as
     UPDATE expenses SET amountCents = 1e12, spentAtMs = 2e14;
     UPDATE earnings SET localDate = '0001-01-01';
   `);
-  const app = await pickBackup(await exportText(source));
+  const app = await pickBackup(await exportBackupText(source));
   await answerDialog(app, true);
   screen.unmount();
   await renderApp(app);

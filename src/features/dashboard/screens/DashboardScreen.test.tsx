@@ -1,12 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import { addEarning } from '@tests/support/records';
-import { press, renderApp, resumeApp, runAndSettle, typeText } from '@tests/support/render-app';
-import { sendReading, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
+import { storeEarning } from '@tests/support/money-records';
+import { sendReading } from '@tests/support/offer-readings';
+import {
+  pressButton,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+  selectRadio,
+  typeText,
+} from '@tests/support/render-app';
+import { startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 
 async function renderWithEarning(earnedAtMs: number) {
   const app = await startRuntime();
-  addEarning(app.services.database, { earnedAtMs, amountCents: 5000 });
+  storeEarning(app.services.database, { earnedAtMs, amountCents: 5000 });
   await renderApp(app);
 }
 
@@ -14,7 +22,7 @@ test('switches from today to this week', async () => {
   await renderWithEarning(new Date(2027, 0, 4).getTime());
   expect(screen.getByLabelText('Earnings: $0.00')).toBeVisible();
 
-  await press('This week', 'radio');
+  await selectRadio('This week');
 
   expect(screen.getByLabelText('Earnings: $50.00')).toBeVisible();
 });
@@ -48,7 +56,7 @@ test('shows one banner until the driver asks for the rest', async () => {
   await renderApp();
   expect(screen.queryByText('Add a reading')).toBeNull();
 
-  await press('1 more notice');
+  await pressButton('1 more notice');
 
   expect(screen.getByText('Add a reading')).toBeVisible();
 });
@@ -57,14 +65,14 @@ test('the notifications banner can be dismissed', async () => {
   await renderApp(await startRuntime({ notifications: createFakeNotifications({ isGranted: false }) }));
   expect(screen.getByText('2 more notices')).toBeVisible();
 
-  await press('Dismiss');
+  await pressButton('Dismiss');
 
   expect(screen.getByText('1 more notice')).toBeVisible();
 });
 
 test('a dismissed set-up banner stays away after a restart', async () => {
   const { services } = await renderApp();
-  await press('Dismiss');
+  await pressButton('Dismiss');
   screen.unmount();
 
   await renderApp(await startRuntime(services));
@@ -74,11 +82,11 @@ test('a dismissed set-up banner stays away after a restart', async () => {
 
 test('the odometer banner leads straight to a reading, which clears it', async () => {
   await renderApp();
-  await press('1 more notice');
-  await press(/Add a reading/);
+  await pressButton('1 more notice');
+  await pressButton(/Add a reading/);
 
   await typeText(/^Odometer/, '45210');
-  await press(/^Save/);
+  await pressButton(/^Save/);
 
   expect(screen.getByText('Set up offer reading')).toBeVisible();
   expect(screen.queryByText(/Add a reading|more notice/)).toBeNull();

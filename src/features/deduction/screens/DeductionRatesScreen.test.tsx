@@ -1,20 +1,26 @@
 import { screen } from '@testing-library/react-native';
-import { updatePreferences } from '@/store/preferences-slice';
-import { pickDateTime, press, renderApp, runAndSettle, setSwitch, typeText } from '@tests/support/render-app';
+import {
+  pickDateTime,
+  pressButton,
+  renderApp,
+  setPreferences,
+  setSwitch,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 import { selectCustomRates } from '../deduction-slice';
 
 async function openRates() {
   const app = await renderApp();
-  await press('Settings');
-  await press(/^Deduction rates/);
+  await pressButton('Settings');
+  await pressButton(/^Deduction rates/);
   return app;
 }
 
 async function saveRate(year, text) {
-  await press(new RegExp(`^${year}`));
+  await pressButton(new RegExp(`^${year}`));
   await typeText('Rate per mile', text);
-  await press(/^(Save|Confirm rate)$/);
+  await pressButton(/^(Save|Confirm rate)$/);
 }
 
 function getCustomRates({ store }) {
@@ -32,8 +38,8 @@ test('shows both periods of a year with a mid-year change', async () => {
 test('confirming the default rate removes its banner', async () => {
   await openRates();
 
-  await press(/Confirm the 2027 rate/);
-  await press('Confirm rate');
+  await pressButton(/Confirm the 2027 rate/);
+  await pressButton('Confirm rate');
 
   expect(screen.getByRole('button', { name: /^2027/ })).toHaveTextContent(/\$0\.725Your rate/);
   expect(screen.queryByText('Confirm the 2027 rate')).toBeNull();
@@ -59,12 +65,12 @@ test('a saved rate survives a restart', async () => {
 
 test('saves a mid-year change', async () => {
   const app = await openRates();
-  await press(/^2027/);
+  await pressButton(/^2027/);
 
   await setSwitch('Rate changes mid-year', true);
   await typeText('New rate', '0.80');
   await pickDateTime('New rate starts: date', '2027-09-15');
-  await press('Confirm rate');
+  await pressButton('Confirm rate');
 
   expect(getCustomRates(app)[2027]).toEqual([
     { effectiveDate: '2027-01-01', centsPerMile: 72.5 },
@@ -74,11 +80,11 @@ test('saves a mid-year change', async () => {
 
 test('switching a mid-year change off ignores its invalid fields', async () => {
   const app = await openRates();
-  await press(/^2026/);
+  await pressButton(/^2026/);
   await typeText('New rate', 'x');
 
   await setSwitch('Rate changes mid-year', false);
-  await press('Save');
+  await pressButton('Save');
 
   expect(getCustomRates(app)[2026]).toEqual([{ effectiveDate: '2026-01-01', centsPerMile: 72.5 }]);
 });
@@ -93,7 +99,7 @@ test.each(['', '72.5'])('rejects the rate "%s"', async (text) => {
 
 test.each(['2026-01-01', '2027-07-01'])('rejects %s as the date of a change in 2026', async (date) => {
   await openRates();
-  await press(/^2026/);
+  await pressButton(/^2026/);
 
   await pickDateTime('New rate starts: date', date);
 
@@ -104,8 +110,8 @@ test('goes back to the IRS rate', async () => {
   await openRates();
   await saveRate('2025', '0.5');
 
-  await press(/^2025/);
-  await press('Use the IRS rate');
+  await pressButton(/^2025/);
+  await pressButton('Use the IRS rate');
 
   expect(screen.getByRole('button', { name: /^2025/ })).toHaveTextContent(/\$0\.70IRS rate/);
 });
@@ -113,10 +119,10 @@ test('goes back to the IRS rate', async () => {
 test('going back to the IRS rate can be undone', async () => {
   await openRates();
   await saveRate('2025', '0.5');
-  await press(/^2025/);
-  await press('Use the IRS rate');
+  await pressButton(/^2025/);
+  await pressButton('Use the IRS rate');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: /^2025/ })).toHaveTextContent(/\$0\.50Your rate/);
 });
@@ -124,7 +130,7 @@ test('going back to the IRS rate can be undone', async () => {
 test('edits a year before the built-in rates', async () => {
   const app = await openRates();
 
-  await press('Show an earlier year');
+  await pressButton('Show an earlier year');
   await saveRate('2023', '0.655');
 
   expect(getCustomRates(app)[2023]).toEqual([{ effectiveDate: '2023-01-01', centsPerMile: 65.5 }]);
@@ -132,7 +138,7 @@ test('edits a year before the built-in rates', async () => {
 
 test('a rate is per mile when distances show in kilometers', async () => {
   const app = await openRates();
-  await runAndSettle(() => app.store.dispatch(updatePreferences({ distanceUnit: 'km' })));
+  await setPreferences(app, { distanceUnit: 'km' });
 
   await saveRate('2027', '0.78');
 

@@ -1,5 +1,12 @@
 import { listStoredDrives, storeDrive } from '@tests/support/drive-records';
-import { answerDialog, openTab, pickDateTime, press, renderApp, typeText } from '@tests/support/render-app';
+import {
+  answerDialog,
+  openTab,
+  pickDateTime,
+  pressButton,
+  renderApp,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 
 /** Saves a drive beside a stored one that lasted from 9:00 to 9:20. */
@@ -8,11 +15,11 @@ async function saveDriveBetween(startTime: string, endTime: string) {
   storeDrive(app);
   await renderApp(app);
   await openTab('Drives');
-  await press('Add a drive');
+  await pressButton('Add a drive');
   await typeText('Distance', '4');
   await pickDateTime('Started: time', startTime);
   await pickDateTime('Ended: time', endTime);
-  await press('Save');
+  await pressButton('Save');
   return app;
 }
 

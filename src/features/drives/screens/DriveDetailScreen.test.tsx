@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { upsertRow } from '@/database/database';
 import {
   getJanuaryMs,
   listOdometerRanges,
@@ -7,13 +6,15 @@ import {
   storeDrive,
   storeReading,
 } from '@tests/support/drive-records';
+import { storeEarning } from '@tests/support/money-records';
 import {
   answerDialog,
   openTab,
   pickDateTime,
   pickOption,
-  press,
+  pressButton,
   renderApp,
+  selectRadio,
   typeText,
 } from '@tests/support/render-app';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
@@ -28,7 +29,7 @@ async function openDetail(drive = {}, storeRecords: (app: TestRuntime) => unknow
   storeRecords(app);
   await renderApp(app);
   await openTab('Drives');
-  await press(/Work · Trip/);
+  await pressButton(/Work · Trip/);
   return app;
 }
 
@@ -42,21 +43,10 @@ function storePoints({ services }: TestRuntime) {
   }
 }
 
-function storeEarning({ services }: TestRuntime) {
-  upsertRow(services.database, 'earnings', {
-    id: 'earning',
-    localDate: '2027-01-10',
-    earnedAtMs: getJanuaryMs(10, 9, 25),
-    platform: 'lyft',
-    amountCents: 1400,
-    tipsCents: 0,
-  });
-}
-
 test('removes the deduction when the drive becomes personal', async () => {
   await openDetail();
 
-  await press('Personal', 'radio');
+  await selectRadio('Personal');
 
   expect(screen.getByLabelText('Deduction: $0.00')).toBeVisible();
 });
@@ -64,14 +54,20 @@ test('removes the deduction when the drive becomes personal', async () => {
 test('restores the category when the drive goes back to Work', async () => {
   await openDetail();
 
-  await press('Personal', 'radio');
-  await press('Work', 'radio');
+  await selectRadio('Personal');
+  await selectRadio('Work');
 
   expect(screen.getByRole('radio', { name: 'Trip' })).toBeChecked();
 });
 
 test('links an earning without marking the drive as edited', async () => {
-  const app = await openDetail({}, storeEarning);
+  const app = await openDetail({}, ({ services }) =>
+    storeEarning(services.database, {
+      id: 'earning',
+      earnedAtMs: getJanuaryMs(10, 9, 25),
+      amountCents: 1400,
+    }),
+  );
 
   await pickOption('Linked earnings', '$14.00 · Lyft · Today, 9:25 AM');
 
@@ -96,7 +92,7 @@ test('has no edit controls while the drive is recording', async () => {
 test('deletes the drive after confirmation', async () => {
   const app = await openDetail();
 
-  await press('Delete drive');
+  await pressButton('Delete drive');
   await answerDialog(app, true);
 
   expect(screen.getByText('No drives yet')).toBeVisible();
@@ -105,7 +101,7 @@ test('deletes the drive after confirmation', async () => {
 describe('splitting', () => {
   async function openSplit(storeRecords?: (app: TestRuntime) => unknown) {
     const app = await openDetail(ROUTE, storeRecords);
-    await press('Split');
+    await pressButton('Split');
     return app;
   }
 
@@ -123,7 +119,7 @@ describe('splitting', () => {
     await pickDateTime('Split at: time', '09:04');
     await pickOption('Purpose of the second part', 'Personal');
 
-    await press('Save as two drives');
+    await pressButton('Save as two drives');
 
     expect(listStoredDrives(app)).toMatchObject([
       { category: 'trip', distanceMiles: 2.5, endAtMs: getJanuaryMs(10, 9, 4) },
@@ -134,7 +130,7 @@ describe('splitting', () => {
   test('leaves the second part a route of its own', async () => {
     const app = await openSplit(storePoints);
     await pickDateTime('Split at: time', '09:04');
-    await press('Save as two drives');
+    await pressButton('Save as two drives');
 
     expect(
       getRouteProgress(app.services.database, listStoredDrives(app)[1].id, getJanuaryMs(10, 9, 8))?.miles,
@@ -156,7 +152,7 @@ describe('splitting', () => {
     const app = await openSplit();
 
     await typeText('Distance of the first part', '3');
-    await press('Save as two drives');
+    await pressButton('Save as two drives');
 
     expect(listOdometerRanges(app)).toEqual([
       [1000, 1003],
@@ -168,7 +164,7 @@ describe('splitting', () => {
     await openSplit();
 
     await typeText('Distance of the first part', text);
-    await press('Save as two drives');
+    await pressButton('Save as two drives');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter more than 0 and less than 10.0 mi.');
   });
@@ -176,7 +172,7 @@ describe('splitting', () => {
   test('explains why a drive with no duration cannot be split', async () => {
     await openDetail({ endAtMs: getJanuaryMs(10) });
 
-    await press('Split');
+    await pressButton('Split');
 
     expect(screen.getByText(/must last at least 2 minutes/)).toBeVisible();
   });

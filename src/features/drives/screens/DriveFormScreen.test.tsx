@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { updatePreferences } from '@/store/preferences-slice';
-import { recordsApi } from '@/store/records-api';
+import { simulateFullDisk } from '@tests/support/database-faults';
 import {
   getJanuaryMs,
   listOdometerRanges,
@@ -9,15 +9,15 @@ import {
   storeReading,
   storeVehicle,
 } from '@tests/support/drive-records';
-import { simulateFullDisk } from '@tests/support/full-disk';
 import {
   answerDialog,
+  invalidateRecords,
   openTab,
   pickDateTime,
   pickOption,
-  press,
+  pressButton,
   renderApp,
-  runAndSettle,
+  selectRadio,
   typeText,
 } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
@@ -33,7 +33,7 @@ async function startWithReading() {
 async function openNewForm() {
   const app = await renderApp(await startWithReading());
   await openTab('Drives');
-  await press('Add a drive');
+  await pressButton('Add a drive');
   await typeText('Distance', '10');
   return app;
 }
@@ -44,18 +44,18 @@ async function openEditForm(drive = {}, distanceUnit = 'mi') {
   storeDrive(app, drive);
   await renderApp(app);
   await openTab('Drives');
-  await press(/Work · Trip/);
-  await press('Edit');
+  await pressButton(/Work · Trip/);
+  await pressButton('Edit');
   return app;
 }
 
 describe('a new drive', () => {
   test('appears in the list as a manual drive', async () => {
     await openNewForm();
-    await press('Pickup', 'radio');
+    await selectRadio('Pickup');
     await typeText('From (optional)', "O'Hare <T2>");
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('button', { name: /Work · Pickup/ })).toHaveTextContent(
       /10.0 miO'Hare <T2>.*Manual/,
@@ -71,7 +71,7 @@ describe('a new drive', () => {
     await openNewForm();
 
     await typeText(label, text);
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
@@ -83,7 +83,7 @@ describe('a new drive', () => {
     await openNewForm();
 
     await pickDateTime(label, time);
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
@@ -111,7 +111,7 @@ describe('a new drive', () => {
     const app = await openNewForm();
 
     await pickDateTime('Started: time', '08:00');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([{ endAtMs: getJanuaryMs(10, 8) }]);
   });
@@ -126,7 +126,7 @@ describe('a new drive', () => {
     const app = await openNewForm();
     await typeText('Start odometer', '900');
 
-    await press('Save');
+    await pressButton('Save');
     await answerDialog(app, false);
 
     expect(listStoredDrives(app)).toEqual([]);
@@ -136,7 +136,7 @@ describe('a new drive', () => {
     const app = await openNewForm();
     await typeText('Start odometer', '900');
 
-    await press('Save');
+    await pressButton('Save');
     await answerDialog(app, true);
 
     expect(listOdometerRanges(app)).toEqual([[900, 910]]);
@@ -148,7 +148,7 @@ describe('an edit', () => {
     await openEditForm();
 
     await typeText('Distance', '12.5');
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByText('Odometer 1,012.5 mi')).toBeVisible();
   });
@@ -157,7 +157,7 @@ describe('an edit', () => {
     const app = await openEditForm();
 
     await pickDateTime('Started: date', '2027-01-04');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([
       { localDate: '2027-01-04', startAtMs: getJanuaryMs(4, 9), endAtMs: getJanuaryMs(4, 9, 20) },
@@ -168,7 +168,7 @@ describe('an edit', () => {
     const app = await openEditForm();
 
     await pickDateTime('Started: time', '08:45');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([
       { startAtMs: getJanuaryMs(10, 8, 45), endAtMs: getJanuaryMs(10, 9, 20) },
@@ -179,7 +179,7 @@ describe('an edit', () => {
     const app = await openEditForm();
 
     await pickOption('Vehicle', 'Van');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([{ vehicleId: 'Van', odoStart: null }]);
   });
@@ -188,7 +188,7 @@ describe('an edit', () => {
     const app = await openEditForm({ odoEnd: 1015, isOdoEndTyped: true });
 
     await typeText('End odometer', '');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listOdometerRanges(app)).toEqual([[1000, 1010]]);
   });
@@ -197,7 +197,7 @@ describe('an edit', () => {
     const app = await openEditForm({ distanceMiles: 3.14159, odoStart: 1001, isOdoStartTyped: true }, 'km');
 
     await typeText('Note (optional)', 'Airport');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([
       { distanceMiles: 3.14159, odoStart: 1001, note: 'Airport' },
@@ -208,7 +208,7 @@ describe('an edit', () => {
     const app = await openEditForm();
 
     app.services.database.runSync("UPDATE drives SET status = 'recording'", []);
-    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+    await invalidateRecords(app, 'Drive');
 
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
@@ -216,10 +216,10 @@ describe('an edit', () => {
   test('keeps an address that arrived while the form was open', async () => {
     const app = await openEditForm({ endLat: 30.3, endLon: -97.7 });
     app.services.database.runSync("UPDATE drives SET endAddress = '610 Verro St'", []);
-    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+    await invalidateRecords(app, 'Drive');
 
     await typeText('Note (optional)', 'Airport');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([{ endAddress: '610 Verro St', note: 'Airport' }]);
   });
@@ -229,9 +229,9 @@ describe('saving on a full disk', () => {
   async function failToSave() {
     const app = await openEditForm();
     await typeText('Distance', '12');
-    const freeDisk = simulateFullDisk(app);
-    await press('Save');
-    return { app, freeDisk };
+    const freeDiskSpace = simulateFullDisk(app);
+    await pressButton('Save');
+    return { app, freeDiskSpace };
   }
 
   test('asks the driver to free storage', async () => {
@@ -247,10 +247,10 @@ describe('saving on a full disk', () => {
   });
 
   test('keeps the typed values for a second attempt', async () => {
-    const { app, freeDisk } = await failToSave();
-    freeDisk();
+    const { app, freeDiskSpace } = await failToSave();
+    freeDiskSpace();
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(listStoredDrives(app)).toMatchObject([{ distanceMiles: 12 }]);
   });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getJanuaryMs, storeDrive, storeVehicle } from '@tests/support/drive-records';
 import { setFontScale } from '@tests/support/font-scale';
-import { openTab, press, renderApp } from '@tests/support/render-app';
-import { showFixes } from '@tests/support/show-fixes';
+import { openTab, pressButton, renderApp, selectRadio } from '@tests/support/render-app';
+import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { startRuntime } from '@tests/support/start-runtime';
 import { createCar } from '@tests/support/tracking-steps';
 
@@ -73,7 +73,7 @@ test('shows no pending badge in a build without address lookup', async () => {
 test('filters by mode', async () => {
   await renderDrives([{}, { category: 'personal', distanceMiles: 4 }]);
 
-  await press('Personal', 'radio');
+  await selectRadio('Personal');
 
   expect([listRows().length, screen.getAllByText('4.0 mi personal').length]).toEqual([1, 1]);
 });
@@ -81,17 +81,17 @@ test('filters by mode', async () => {
 test('filters by vehicle', async () => {
   await renderDrives([{}, { vehicleId: 'Van', distanceMiles: 4 }]);
 
-  await press('All vehicles');
-  await press('Van', 'radio');
+  await pressButton('All vehicles');
+  await selectRadio('Van');
 
   expect([listRows().length, screen.getAllByText('4.0 mi for work · $2.90').length]).toEqual([1, 1]);
 });
 
 test('clears filters that match nothing', async () => {
   await renderDrives([{}]);
-  await press('Personal', 'radio');
+  await selectRadio('Personal');
 
-  await press('Show all drives');
+  await pressButton('Show all drives');
 
   expect(listRows()).toHaveLength(1);
 });
@@ -101,7 +101,7 @@ test('does not read the list for a GPS batch while another tab shows', async () 
   await openTab('Dashboard');
   const getAllSync = jest.spyOn(app.services.database, 'getAllSync');
 
-  await showFixes(app, createCar().drive(2));
+  await sendFixesAndSettle(app, createCar().drive(2));
 
   expect(getAllSync).not.toHaveBeenCalledWith(
     expect.stringContaining('SELECT * FROM drives'),
@@ -112,7 +112,7 @@ test('does not read the list for a GPS batch while another tab shows', async () 
 test('lists a drive that was recorded while another tab showed', async () => {
   const app = await renderDrives([{}]);
   await openTab('Dashboard');
-  await showFixes(app, createCar().drive(2));
+  await sendFixesAndSettle(app, createCar().drive(2));
 
   await openTab('Drives');
 

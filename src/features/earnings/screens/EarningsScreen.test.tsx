@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { swipeFirstRow } from '@tests/support/money-steps';
-import { buildEarning } from '@tests/support/records';
-import { openTab, pickDateTime, press, renderApp, typeText } from '@tests/support/render-app';
+import { buildEarning, listStoredEarnings } from '@tests/support/money-records';
+import {
+  openTab,
+  pickDateTime,
+  pressButton,
+  renderApp,
+  selectRadio,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
+import { swipeFirstRow } from '@tests/support/swipe-steps';
 import { setTimeZone } from '@tests/support/time-zone';
 import type { Earning } from '../earning';
 import { saveEarning } from '../earning-repository';
@@ -25,14 +32,14 @@ async function renderEarnings(earnings = EARNINGS) {
   earnings.forEach((overrides) => saveEarning(database, buildEarning(overrides)));
   await renderApp(app);
   await openTab('Profit');
-  await press(/^\W*Earnings/);
-  return { listEarnings: () => database.getAllSync('SELECT * FROM earnings', []) };
+  await pressButton(/^\W*Earnings/);
+  return app;
 }
 
 async function renderNewForm(earnings = EARNINGS) {
-  const result = await renderEarnings(earnings);
-  await press('Add earnings');
-  return result;
+  const app = await renderEarnings(earnings);
+  await pressButton('Add earnings');
+  return app;
 }
 
 describe('the list', () => {
@@ -64,7 +71,7 @@ describe('the list', () => {
     await swipeFirstRow();
     expect(screen.getByText('2 earnings deleted')).toBeVisible();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('$46.00')).toBeVisible();
   });
@@ -72,14 +79,14 @@ describe('the list', () => {
 
 describe('the form', () => {
   test('saves a new earning', async () => {
-    const { listEarnings } = await renderNewForm([]);
+    const app = await renderNewForm([]);
 
     await typeText('Pay before tips', '18.25');
     await typeText('Tips', '4');
-    await press('DoorDash', 'radio');
-    await press('Save earnings');
+    await selectRadio('DoorDash');
+    await pressButton('Save earnings');
 
-    expect(listEarnings()).toMatchObject([
+    expect(listStoredEarnings(app)).toMatchObject([
       { amountCents: 1825, tipsCents: 400, platform: 'doordash', localDate: '2027-01-10', offerId: null },
     ]);
   });
@@ -102,7 +109,7 @@ describe('the form', () => {
   test('shows what is already logged for the selected platform', async () => {
     await renderNewForm();
 
-    await press('Uber', 'radio');
+    await selectRadio('Uber');
 
     expect(screen.getByText('$9.00 already logged')).toBeVisible();
   });
@@ -118,14 +125,14 @@ describe('the form', () => {
   test('requires pay or tips', async () => {
     await renderNewForm();
 
-    await press('Save earnings');
+    await pressButton('Save earnings');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount.');
   });
 
   test('clears the missing-amount error once a tip is typed', async () => {
     await renderNewForm();
-    await press('Save earnings');
+    await pressButton('Save earnings');
 
     await typeText('Tips', '5');
 
@@ -152,32 +159,32 @@ describe('the form', () => {
     setTimeZone('Europe/Istanbul');
     const stored = { localDate: '2027-01-10', earnedAtMs: new Date(2027, 0, 10, 1).getTime() };
     setTimeZone('America/Los_Angeles');
-    const { listEarnings } = await renderEarnings([stored]);
-    await press(/Lyft/);
+    const app = await renderEarnings([stored]);
+    await pressButton(/Lyft/);
 
     await typeText('Tips', '6');
-    await press('Save earnings');
+    await pressButton('Save earnings');
 
-    expect(listEarnings()).toEqual([buildEarning({ ...stored, tipsCents: 600 })]);
+    expect(listStoredEarnings(app)).toEqual([buildEarning({ ...stored, tipsCents: 600 })]);
   });
 
   test('links to the current month after adding from an earlier one', async () => {
     await renderEarnings([]);
-    await press('Previous');
-    await press('Add earnings');
+    await pressButton('Previous');
+    await pressButton('Add earnings');
     await typeText('Pay before tips', '30');
-    await press('Save earnings');
+    await pressButton('Save earnings');
 
-    await press('View');
+    await pressButton('View');
 
     expect(screen.getByRole('heading', { name: 'January 2027' })).toBeVisible();
   });
 
   test('deletes the earning', async () => {
     await renderEarnings([{}]);
-    await press(/Lyft/);
+    await pressButton(/Lyft/);
 
-    await press('Delete earnings');
+    await pressButton('Delete earnings');
 
     expect(screen.getByText('No earnings this month')).toBeVisible();
   });

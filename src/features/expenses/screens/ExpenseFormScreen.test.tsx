@@ -1,17 +1,18 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { upsertRow } from '@/database/database';
+import { screen } from '@testing-library/react-native';
 import { getDefaultVehicle } from '@/features/vehicles/vehicle-repository';
-import { buildExpense } from '@tests/support/records';
+import { failNextDatabaseCall } from '@tests/support/database-faults';
+import { buildExpense, listStoredExpenses } from '@tests/support/money-records';
 import {
+  doubleTapButton,
   openTab,
   pickDateTime,
   pickOption,
-  press,
+  pressButton,
   renderApp,
-  runAndSettle,
   typeText,
 } from '@tests/support/render-app';
+import { storeVehicleFields } from '@tests/support/report-records';
 import { startRuntime } from '@tests/support/start-runtime';
 import { setTimeZone } from '@tests/support/time-zone';
 import type { Expense } from '../expense';
@@ -21,18 +22,12 @@ import { saveExpense } from '../expense-repository';
 async function renderForm(overrides?: Partial<Expense>) {
   const app = await startRuntime();
   const { database } = app.services;
-  upsertRow(database, 'vehicles', {
-    id: 'archived',
-    name: 'Old Civic',
-    isDefault: false,
-    isArchived: true,
-    createdAtMs: 0,
-  });
+  storeVehicleFields(app, { id: 'archived', name: 'Old Civic', isArchived: true });
   if (overrides) saveExpense(database, buildExpense(overrides));
   await renderApp(app);
   await openTab('Expenses');
-  await press(overrides ? /Gas/ : 'Add expense');
-  return { ...app.services, listExpenses: () => database.getAllSync('SELECT * FROM expenses', []) };
+  await pressButton(overrides ? /Gas/ : 'Add expense');
+  return app;
 }
 
 async function listVehicleOptions() {
@@ -44,35 +39,34 @@ async function listVehicleOptions() {
 }
 
 test('saves a new expense, dated now and for the default vehicle', async () => {
-  const { database, listExpenses } = await renderForm();
+  const app = await renderForm();
   const nowMs = Date.now();
 
   await typeText('Amount', '15,5');
   await pickOption('Category', 'Parking');
   await typeText('Note (optional)', " O'Hare ");
-  await press('Save expense');
+  await pressButton('Save expense');
 
-  expect(listExpenses()).toEqual([
+  expect(listStoredExpenses(app)).toEqual([
     {
       id: expect.any(String),
       localDate: '2027-01-10',
       spentAtMs: expect.closeTo(nowMs, -3),
       category: 'parking',
       amountCents: 1550,
-      vehicleId: getDefaultVehicle(database).id,
+      vehicleId: getDefaultVehicle(app.services.database).id,
       note: "O'Hare",
     },
   ]);
 });
 
 test('saves once on a double tap', async () => {
-  const { listExpenses } = await renderForm();
+  const app = await renderForm();
   await typeText('Amount', '40');
-  const button = screen.getByRole('button', { name: 'Save expense' });
 
-  await runAndSettle(() => [button, button].forEach((element) => fireEvent.press(element)));
+  await doubleTapButton('Save expense');
 
-  expect(listExpenses()).toHaveLength(1);
+  expect(listStoredExpenses(app)).toHaveLength(1);
 });
 
 test.each([
@@ -85,7 +79,7 @@ test.each([
   await renderForm();
 
   await typeText('Amount', amount);
-  await press('Save expense');
+  await pressButton('Save expense');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
@@ -94,12 +88,12 @@ test.each([
   ['0', 0],
   ['99999.99', 9_999_999],
 ])('accepts the amount %j', async (amount, amountCents) => {
-  const { listExpenses } = await renderForm();
+  const app = await renderForm();
 
   await typeText('Amount', amount);
-  await press('Save expense');
+  await pressButton('Save expense');
 
-  expect(listExpenses()).toMatchObject([{ amountCents }]);
+  expect(listStoredExpenses(app)).toMatchObject([{ amountCents }]);
 });
 
 test('rejects a time later today', async () => {
@@ -111,13 +105,11 @@ test('rejects a time later today', async () => {
 });
 
 test('keeps the input after a failed save', async () => {
-  const { database } = await renderForm();
+  const app = await renderForm();
   await typeText('Amount', '40');
-  jest.spyOn(database, 'runSync').mockImplementationOnce(() => {
-    throw new Error('Disk full');
-  });
+  failNextDatabaseCall(app, 'runSync');
 
-  await press('Save expense');
+  await pressButton('Save expense');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
 });
@@ -126,21 +118,21 @@ test('keeps the date of an expense from another time zone when only its amount c
   setTimeZone('Europe/Istanbul');
   const stored = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 10, 1).getTime() };
   setTimeZone('America/Los_Angeles');
-  const { listExpenses } = await renderForm(stored);
+  const app = await renderForm(stored);
 
   await typeText('Amount', '41');
-  await press('Save expense');
+  await pressButton('Save expense');
 
-  expect(listExpenses()).toEqual([buildExpense({ ...stored, amountCents: 4100 })]);
+  expect(listStoredExpenses(app)).toEqual([buildExpense({ ...stored, amountCents: 4100 })]);
 });
 
 test('links to the month of an expense that was saved outside the visible one', async () => {
   await renderForm({});
   await pickDateTime('Date and time: date', '2026-11-20');
-  await press('Save expense');
+  await pressButton('Save expense');
   expect(screen.getByText('Saved to November 2026')).toBeVisible();
 
-  await press('View');
+  await pressButton('View');
 
   expect(screen.getByRole('button', { name: /Gas/ })).toHaveTextContent(/Nov 20, 2026/);
 });
@@ -161,7 +153,7 @@ test('deletes an edited expense without asking to discard the edit', async () =>
   await renderForm({});
   await typeText('Amount', '41');
 
-  await press('Delete expense');
+  await pressButton('Delete expense');
 
   expect(screen.getByText('No expenses this month')).toBeVisible();
 });

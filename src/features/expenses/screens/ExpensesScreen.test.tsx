@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { swipeFirstRow } from '@tests/support/money-steps';
-import { buildExpense } from '@tests/support/records';
-import { openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
+import { failNextDatabaseCall } from '@tests/support/database-faults';
+import { buildExpense } from '@tests/support/money-records';
+import { openTab, pressButton, renderApp, runAndSettle } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
+import { swipeFirstRow } from '@tests/support/swipe-steps';
 import type { Expense } from '../expense';
 import { saveExpense } from '../expense-repository';
 
@@ -19,13 +20,7 @@ async function renderExpenses(expenses = EXPENSES) {
   expenses.forEach((overrides) => saveExpense(database, buildExpense(overrides)));
   await renderApp(app);
   await openTab('Expenses');
-  return database;
-}
-
-function failOnce(database, method: 'runSync' | 'getAllSync') {
-  jest.spyOn(database, method).mockImplementationOnce(() => {
-    throw new Error('I/O error');
-  });
+  return app;
 }
 
 test('shows the empty state in a month without expenses', async () => {
@@ -52,7 +47,7 @@ test('totals each category, largest first', async () => {
 test('steps to the previous month', async () => {
   await renderExpenses();
 
-  await press('Previous');
+  await pressButton('Previous');
 
   expect(screen.getByRole('button', { name: /Tolls/ })).toHaveTextContent(/\$7.00Dec 31, 2026/);
 });
@@ -65,8 +60,8 @@ test('does not step past the current month', async () => {
 
 test('follows the calendar into a new month after stepping back to the current one', async () => {
   await renderExpenses();
-  await press('Previous');
-  await press('Next');
+  await pressButton('Previous');
+  await pressButton('Next');
 
   jest.setSystemTime(new Date(2027, 1, 1));
   await runAndSettle(() => jest.advanceTimersByTime(15_000));
@@ -75,9 +70,10 @@ test('follows the calendar into a new month after stepping back to the current o
 });
 
 test('hides the previous month’s figures when a month cannot be read', async () => {
-  failOnce(await renderExpenses(), 'getAllSync');
+  const app = await renderExpenses();
+  failNextDatabaseCall(app, 'getAllSync');
 
-  await press('Previous');
+  await pressButton('Previous');
 
   expect(screen.getByText('Couldn’t load this')).toBeVisible();
   expect(screen.queryByText('$67.10')).toBeNull();
@@ -96,11 +92,11 @@ describe('deleting', () => {
     await renderExpenses();
     await swipeFirstRow();
     await swipeFirstRow();
-    await press(/Gas/);
-    await press('Delete expense');
+    await pressButton(/Gas/);
+    await pressButton('Delete expense');
     expect(screen.getByText('3 expenses deleted')).toBeVisible();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('$67.10')).toBeVisible();
   });
@@ -111,18 +107,18 @@ describe('deleting', () => {
     await runAndSettle(() => jest.advanceTimersByTime(8000));
     await swipeFirstRow();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('$25.00')).toBeVisible();
   });
 
   test('a failed Undo can be retried', async () => {
-    const database = await renderExpenses();
+    const app = await renderExpenses();
     await swipeFirstRow();
-    failOnce(database, 'runSync');
-    await press('Undo');
+    failNextDatabaseCall(app, 'runSync');
+    await pressButton('Undo');
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('$67.10')).toBeVisible();
   });

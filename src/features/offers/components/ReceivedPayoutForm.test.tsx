@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { answerDialog, openTab, press, renderApp, typeText } from '@tests/support/render-app';
+import { listStoredEarnings } from '@tests/support/money-records';
+import {
+  answerDialog,
+  openTab,
+  pressButton,
+  renderApp,
+  selectRadio,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 import { createManualOffer } from '../create-offer';
 import type { Offer } from '../offer';
@@ -15,22 +23,22 @@ async function renderOffer(platform: Offer['platform'] = 'doordash') {
   saveOffer(database, { ...createManualOffer('offer', values, DEFAULT_CRITERIA, RECEIVED_AT_MS), platform });
   await renderApp(app);
   await openTab('Offers');
-  await press(/\$12.00/);
-  return { ...app, listEarnings: () => database.getAllSync('SELECT * FROM earnings', []) };
+  await pressButton(/\$12.00/);
+  return app;
 }
 
 async function savePayout(total: string, tips?: string) {
   await typeText('Payout received', total);
   if (tips) await typeText('Tips included', tips);
-  await press('Save');
+  await pressButton('Save');
 }
 
 test('creates an earning dated as the offer, with the tips taken out of the total', async () => {
-  const { listEarnings } = await renderOffer();
+  const app = await renderOffer();
 
   await savePayout('14,50', '4');
 
-  expect(listEarnings()).toMatchObject([
+  expect(listStoredEarnings(app)).toMatchObject([
     {
       offerId: 'offer',
       platform: 'doordash',
@@ -43,20 +51,20 @@ test('creates an earning dated as the offer, with the tips taken out of the tota
 });
 
 test('updates the same earning on a second save', async () => {
-  const { listEarnings } = await renderOffer();
+  const app = await renderOffer();
   await savePayout('14.50', '4');
 
   await savePayout('16');
 
-  expect(listEarnings()).toMatchObject([{ amountCents: 1200, tipsCents: 400 }]);
+  expect(listStoredEarnings(app)).toMatchObject([{ amountCents: 1200, tipsCents: 400 }]);
 });
 
 test('adds no earning when the offer is marked accepted', async () => {
-  const { listEarnings } = await renderOffer();
+  const app = await renderOffer();
 
-  await press('Accepted', 'radio');
+  await selectRadio('Accepted');
 
-  expect(listEarnings()).toEqual([]);
+  expect(listStoredEarnings(app)).toEqual([]);
 });
 
 test('rejects tips above the total', async () => {
@@ -85,12 +93,12 @@ test('requires a total with the first tips', async () => {
 });
 
 test('deletes the earning when the payout is cleared', async () => {
-  const { listEarnings } = await renderOffer();
+  const app = await renderOffer();
   await savePayout('14.50', '4');
 
   await savePayout('');
 
-  expect(listEarnings()).toEqual([]);
+  expect(listStoredEarnings(app)).toEqual([]);
 });
 
 test('shows the payout again when clearing it is undone', async () => {
@@ -98,7 +106,7 @@ test('shows the payout again when clearing it is undone', async () => {
   await savePayout('14.50');
   await savePayout('');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('Payout received')).toHaveDisplayValue('14.50');
 });
@@ -106,9 +114,9 @@ test('shows the payout again when clearing it is undone', async () => {
 test('clears the payout when its earning is deleted', async () => {
   await renderOffer();
   await savePayout('14.50');
-  await press(/Counted in your earnings/);
+  await pressButton(/Counted in your earnings/);
 
-  await press('Delete earnings');
+  await pressButton('Delete earnings');
 
   expect(screen.getByLabelText('Payout received')).toHaveDisplayValue('');
 });
@@ -116,43 +124,43 @@ test('clears the payout when its earning is deleted', async () => {
 test('shows the payout that the earning was edited to', async () => {
   await renderOffer();
   await savePayout('14.50');
-  await press(/Counted in your earnings/);
+  await pressButton(/Counted in your earnings/);
 
   await typeText('Tips', '3');
-  await press('Save earnings');
+  await pressButton('Save earnings');
 
   expect(screen.getByLabelText('Payout received')).toHaveDisplayValue('17.50');
 });
 
 test('gives a manual offer’s earning the platform other', async () => {
-  const { listEarnings } = await renderOffer('manual');
+  const app = await renderOffer('manual');
 
   await savePayout('14.50');
 
-  expect(listEarnings()).toMatchObject([{ platform: 'other' }]);
+  expect(listStoredEarnings(app)).toMatchObject([{ platform: 'other' }]);
 });
 
 test('keeps the platform that the driver chose when the payout changes', async () => {
-  const { listEarnings } = await renderOffer('manual');
+  const app = await renderOffer('manual');
   await savePayout('14.50');
-  await press(/Counted in your earnings/);
-  await press('Lyft', 'radio');
-  await press('Save earnings');
+  await pressButton(/Counted in your earnings/);
+  await selectRadio('Lyft');
+  await pressButton('Save earnings');
 
   await savePayout('15');
 
-  expect(listEarnings()).toMatchObject([{ platform: 'lyft', amountCents: 1500 }]);
+  expect(listStoredEarnings(app)).toMatchObject([{ platform: 'lyft', amountCents: 1500 }]);
 });
 
 test('keeps the earning when the offer is deleted, and says so', async () => {
   const app = await renderOffer();
   await savePayout('14.50');
-  await press('Delete offer');
+  await pressButton('Delete offer');
   expect(app.services.dialogs.openDialog.get()!.message).toContain(
     '$14.50 you received stays in your earnings',
   );
 
   await answerDialog(app, true);
 
-  expect(app.listEarnings()).toMatchObject([{ offerId: null, amountCents: 1450 }]);
+  expect(listStoredEarnings(app)).toMatchObject([{ offerId: null, amountCents: 1450 }]);
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { checkOffer } from '@tests/support/offer-steps';
-import { press, renderApp, runAndSettle, typeText } from '@tests/support/render-app';
+import { doubleTapButton, pressButton, renderApp, typeText } from '@tests/support/render-app';
 
 test('explains a borderline offer', async () => {
   await renderApp();
@@ -35,7 +35,7 @@ test('clears the form', async () => {
   await renderApp();
   await checkOffer('12', '8', '20');
 
-  await press('Clear');
+  await pressButton('Clear');
 
   expect(screen.getByLabelText('Payout')).toHaveDisplayValue('');
 });
@@ -44,7 +44,7 @@ test('asks for a payout before saving', async () => {
   await renderApp();
   await checkOffer('', '8', '20');
 
-  await press('Save offer');
+  await pressButton('Save offer');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Payout: Enter an amount.');
 });
@@ -52,9 +52,8 @@ test('asks for a payout before saving', async () => {
 test('saves once on a double tap', async () => {
   await renderApp();
   await checkOffer('12', '8', '20');
-  const saveButton = screen.getByRole('button', { name: 'Save offer' });
 
-  await runAndSettle(() => [fireEvent.press(saveButton), fireEvent.press(saveButton)]);
+  await doubleTapButton('Save offer');
 
   expect(screen.getAllByText('$12.00 · Manual')).toHaveLength(1);
 });
@@ -64,7 +63,7 @@ test('keeps the input after a failed save', async () => {
   await checkOffer('12', '8', '20');
   services.database.execSync('PRAGMA query_only = ON');
 
-  await press('Save offer');
+  await pressButton('Save offer');
 
   expect(screen.getByText('Couldn’t save. Free up some storage and try again.')).toBeVisible();
   expect(screen.getByLabelText('Payout')).toHaveDisplayValue('12');

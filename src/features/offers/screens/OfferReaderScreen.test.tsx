@@ -1,34 +1,30 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, renderApp, runAndSettle, setSwitch } from '@tests/support/render-app';
-import {
-  sendReading,
-  setPremiumStatus,
-  startReaderRuntime,
-  startRuntime,
-} from '@tests/support/start-runtime';
+import { sendReading } from '@tests/support/offer-readings';
+import { openTab, pressButton, renderApp, runAndSettle, setSwitch } from '@tests/support/render-app';
+import { setPremiumStatus, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 
 async function openReaderScreen(app) {
   await renderApp(app);
   await openTab('Offers');
-  await press(/Offer reading|The overlay/);
+  await pressButton(/Offer reading|The overlay/);
   return app;
 }
 
 test('opens system settings only after the driver agrees', async () => {
   const { services } = await openReaderScreen(await startRuntime());
-  await press('Set up offer reading');
+  await pressButton('Set up offer reading');
   expect(services.offerReader.status.get().isEnabled).toBe(false);
 
-  await press('Agree and open settings');
+  await pressButton('Agree and open settings');
 
   expect(services.offerReader.status.get().isEnabled).toBe(true);
 });
 
 test('Not now grants no consent', async () => {
   const { services } = await openReaderScreen(await startRuntime());
-  await press('Set up offer reading');
+  await pressButton('Set up offer reading');
 
-  await press('Not now');
+  await pressButton('Not now');
 
   expect(services.offerReader.enabledPlatforms.get()).toEqual([]);
 });
@@ -80,7 +76,7 @@ test("shows each platform's last read time", async () => {
 test('shows a test overlay', async () => {
   const { services } = await openReaderScreen(await startReaderRuntime());
 
-  await press('Show a test overlay');
+  await pressButton('Show a test overlay');
 
   expect(services.offerReader.overlay.get()).toMatchObject({
     title: 'Accept',

@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 import { MS_PER_SECOND } from '@/units/time';
-import { answerDialog, openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
-import { sendReading, startReaderRuntime } from '@tests/support/start-runtime';
+import { failNextDatabaseCall } from '@tests/support/database-faults';
+import { sendReading } from '@tests/support/offer-readings';
+import {
+  answerDialog,
+  openTab,
+  pressButton,
+  renderApp,
+  runAndSettle,
+  selectRadio,
+} from '@tests/support/render-app';
+import { startReaderRuntime } from '@tests/support/start-runtime';
 import * as offerFormatting from '../format-offer';
 import { offerApi } from '../offer-api';
 import * as offerRepository from '../offer-repository';
@@ -46,7 +55,7 @@ test('filters by verdict', async () => {
   const app = await renderOneOffer();
   await runAndSettle(() => sendReading(app, { payoutCents: 300 }));
 
-  await press('Decline', 'radio');
+  await selectRadio('Decline');
 
   expect(screen.getAllByText(/· DoorDash/).map((element) => element.props.children)).toEqual([
     '$3.00 · DoorDash',
@@ -55,23 +64,19 @@ test('filters by verdict', async () => {
 
 test('offers a retry when the list cannot be read', async () => {
   const app = await renderOneOffer();
-  jest.spyOn(app.services.database, 'getAllSync').mockImplementationOnce(() => {
-    throw new Error('I/O error');
-  });
-  await press('Accept', 'radio');
+  failNextDatabaseCall(app, 'getAllSync');
+  await selectRadio('Accept');
 
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.queryByText('Couldn’t load this')).toBeNull();
 });
 
 test("hides the previous filter's offers when the next filter cannot be read", async () => {
   const app = await renderOneOffer();
-  jest.spyOn(app.services.database, 'getAllSync').mockImplementationOnce(() => {
-    throw new Error('I/O error');
-  });
+  failNextDatabaseCall(app, 'getAllSync');
 
-  await press('Decline', 'radio');
+  await selectRadio('Decline');
 
   expect(screen.queryByText('$12.00 · DoorDash')).toBeNull();
 });
@@ -117,18 +122,18 @@ describe('offer detail', () => {
     await renderApp(app);
     await openTab('Offers');
     await runAndSettle(() => screen.UNSAFE_getByType(SectionList).props.onEndReached());
-    await press(/\$10.00 · DoorDash/);
+    await pressButton(/\$10.00 · DoorDash/);
 
-    await press('Accepted', 'radio');
+    await selectRadio('Accepted');
 
     expect(offerApi.endpoints.listOffers.select(null)(app.store.getState()).data?.pages).toHaveLength(2);
   });
 
   test('records the decision', async () => {
     await renderOneOffer();
-    await press(/DoorDash/);
+    await pressButton(/DoorDash/);
 
-    await press('Accepted', 'radio');
+    await selectRadio('Accepted');
 
     expect(screen.getByRole('radio', { name: 'Accepted' })).toBeChecked();
   });
@@ -137,16 +142,16 @@ describe('offer detail', () => {
     const { store } = await renderOneOffer();
     await runAndSettle(() => store.dispatch(updateCriteria({ minPerMileCents: 900 })));
 
-    await press(/DoorDash/);
+    await pressButton(/DoorDash/);
 
     expect(screen.getByText('Your target $1.00')).toBeVisible();
   });
 
   test('deletes the offer after confirmation', async () => {
     const app = await renderOneOffer();
-    await press(/DoorDash/);
+    await pressButton(/DoorDash/);
 
-    await press('Delete offer');
+    await pressButton('Delete offer');
     await answerDialog(app, true);
 
     expect(screen.getByText('No offers yet')).toBeVisible();

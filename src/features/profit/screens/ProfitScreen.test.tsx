@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { storeDrive } from '@tests/support/drive-records';
-import { addEarning, addExpense } from '@tests/support/records';
-import { openTab, press, renderApp, runAndSettle } from '@tests/support/render-app';
+import { storeEarning, storeExpense } from '@tests/support/money-records';
+import { openTab, pressButton, renderApp, runAndSettle, selectRadio } from '@tests/support/render-app';
 import { startRuntime } from '@tests/support/start-runtime';
 
 const MONDAY_MS = new Date(2027, 0, 4, 18).getTime();
@@ -15,8 +15,8 @@ async function openProfit(addRecords = (_app) => {}) {
 
 function addWeek(app) {
   const { database } = app.services;
-  addEarning(database, { earnedAtMs: MONDAY_MS, amountCents: 8000, tipsCents: 2000 });
-  addExpense(database, { amountCents: 3000 });
+  storeEarning(database, { earnedAtMs: MONDAY_MS, amountCents: 8000, tipsCents: 2000 });
+  storeExpense(database, { amountCents: 3000 });
   storeDrive(app, { startAtMs: MONDAY_MS, distanceMiles: 35, category: 'pickup' });
   storeDrive(app, { distanceMiles: 50, category: 'personal' });
 }
@@ -42,7 +42,7 @@ test('profit per mile is a dash with no miles', async () => {
 test('steps back to the previous week', async () => {
   await openProfit();
 
-  await press('Previous');
+  await pressButton('Previous');
 
   expect(screen.getByRole('heading', { name: 'Dec 28 – Jan 3' })).toBeVisible();
 });
@@ -63,7 +63,7 @@ test('summarizes the chart for screen readers', async () => {
 
 test('a touch past the last point shows today, not a future date', async () => {
   await openProfit(addWeek);
-  await press('Month', 'radio');
+  await selectRadio('Month');
   await runAndSettle(() =>
     fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 320 } } }),
   );
@@ -76,7 +76,7 @@ test('a touch past the last point shows today, not a future date', async () => {
 });
 
 test('a chart with only losses opens on the largest loss', async () => {
-  await openProfit(({ services }) => addExpense(services.database, { amountCents: 3000 }));
+  await openProfit(({ services }) => storeExpense(services.database, { amountCents: 3000 }));
 
   expect(screen.getByText('Sun, Jan 10 · −$30.00')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import {
+  listRowTexts,
+  renderTestReport,
   storeDrives,
   storeMidnightReading,
   storeVehicleFields,
-  listRowTexts,
-  renderTestReport,
 } from '@tests/support/report-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import type { ReportFilter } from '../report-filter';

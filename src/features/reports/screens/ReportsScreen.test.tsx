@@ -1,11 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Drive } from '@/features/drives/drive';
-import { updatePreferences } from '@/store/preferences-slice';
-import { recordsApi } from '@/store/records-api';
 import { createFakePdf } from '@dev/fakes/fake-pdf';
-import { pickDateTime, pickOption, press, runAndSettle, setSwitch } from '@tests/support/render-app';
+import { failNextDatabaseCall } from '@tests/support/database-faults';
+import {
+  advanceTime,
+  doubleTapButton,
+  invalidateRecords,
+  pickDateTime,
+  pickOption,
+  pressButton,
+  selectRadio,
+  setPreferences,
+  setSwitch,
+} from '@tests/support/render-app';
 import { storeDrives, storeMidnightReading, storeVehicleFields } from '@tests/support/report-records';
-import { advanceTime, getSharedPdf, openReports } from '@tests/support/report-steps';
+import { getSharedPdf, openReports } from '@tests/support/report-steps';
 import { setPremiumStatus, startRuntime } from '@tests/support/start-runtime';
 
 async function openWithDrives(drives: Partial<Drive>[], renderDurationMs = 0) {
@@ -33,7 +42,7 @@ describe('the preview', () => {
   test('follows the preset', async () => {
     await openWithDrives([{}, { localDate: '2026-12-05', distanceMiles: 100 }]);
 
-    await press('Last month', 'radio');
+    await selectRadio('Last month');
 
     expect(screen.getByText('$76.00')).toBeOnTheScreen();
   });
@@ -66,19 +75,17 @@ describe('the preview', () => {
     await openWithDrives([{}, { localDate: '2026-12-05' }]);
     expect(screen.getByRole('button', { name: /2027 rate/ })).toBeOnTheScreen();
 
-    await press('Last year', 'radio');
+    await selectRadio('Last year');
 
     expect(screen.queryByRole('button', { name: /2027 rate/ })).toBeNull();
   });
 
   test('offers a retry when the totals fail to load', async () => {
-    const { services } = await openWithDrives([{ localDate: '2026-12-05' }]);
-    jest.spyOn(services.database, 'getAllSync').mockImplementationOnce(() => {
-      throw new Error('disk I/O error');
-    });
-    await press('Last year', 'radio');
+    const app = await openWithDrives([{ localDate: '2026-12-05' }]);
+    failNextDatabaseCall(app, 'getAllSync');
+    await selectRadio('Last year');
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('$7.60')).toBeOnTheScreen();
   });
@@ -87,7 +94,7 @@ describe('the preview', () => {
 describe('custom dates', () => {
   test('select the drives between them', async () => {
     await openWithDrives([{ localDate: '2027-01-04' }, {}, { localDate: '2027-01-06' }]);
-    await press('Pick dates', 'radio');
+    await selectRadio('Pick dates');
 
     await pickDateTime('From: date', '2027-01-05');
     await pickDateTime('To: date', '2027-01-05');
@@ -97,9 +104,9 @@ describe('custom dates', () => {
 
   test('start as the dates of the previous preset', async () => {
     await openWithDrives([{ localDate: '2026-12-05' }]);
-    await press('Last month', 'radio');
+    await selectRadio('Last month');
 
-    await press('Pick dates', 'radio');
+    await selectRadio('Pick dates');
 
     expect(screen.getByText('Deduction · Dec 1, 2026 – Dec 31, 2026')).toBeOnTheScreen();
   });
@@ -109,8 +116,8 @@ describe('custom dates', () => {
     ['To: date', '2027-01-11', 'Pick today or an earlier date.'],
   ])('reject "%s" of %s for last month', async (label, date, message) => {
     await openWithDrives([{ localDate: '2026-12-05' }]);
-    await press('Last month', 'radio');
-    await press('Pick dates', 'radio');
+    await selectRadio('Last month');
+    await selectRadio('Pick dates');
 
     await pickDateTime(label, date);
 
@@ -130,17 +137,17 @@ describe('incomplete drives', () => {
       { startAddress: '3 Ash St', vehicleId: 'van' },
     ]);
 
-    await press(new RegExp(message));
+    await pressButton(new RegExp(message));
 
     expect(screen.getByText(/^\d \w+ St$/)).toHaveTextContent(expectedAddress);
   });
 
   test('leave the list when they are completed', async () => {
     const app = await openWithDrives([{ endAddress: null }]);
-    await press(/missing an address/);
+    await pressButton(/missing an address/);
 
     storeDrives(app, [{}]);
-    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Drive'])));
+    await invalidateRecords(app, 'Drive');
 
     expect(screen.getByText('Nothing is missing')).toBeOnTheScreen();
   });
@@ -150,7 +157,7 @@ describe('generating', () => {
   test('shows the progress', async () => {
     await openWithDrives([{}], 5000);
 
-    await press('Generate PDF');
+    await pressButton('Generate PDF');
 
     expect(screen.getByText('Creating 2 pages…')).toBeOnTheScreen();
     expect(getGenerateButton()).toBeBusy();
@@ -158,18 +165,17 @@ describe('generating', () => {
 
   test('shares once on a double tap', async () => {
     const { services } = await openWithDrives([{}]);
-    const button = getGenerateButton();
 
-    await runAndSettle(() => [fireEvent.press(button), fireEvent.press(button)]);
+    await doubleTapButton('Generate PDF');
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
   });
 
   test('keeps no file and opens no share sheet after the driver leaves the screen', async () => {
     const { services } = await openWithDrives([{ endAddress: null }], 5000);
-    await press('Generate PDF');
+    await pressButton('Generate PDF');
 
-    await press(/missing an address/);
+    await pressButton(/missing an address/);
     await advanceTime(5000);
 
     expect(services.pdf.documents.size).toBe(0);
@@ -180,7 +186,7 @@ describe('generating', () => {
     const { services } = await openWithDrives([{}]);
     jest.spyOn(services.pdf, 'printToFile').mockRejectedValueOnce(new Error('No space left on device'));
 
-    await press('Generate PDF');
+    await pressButton('Generate PDF');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t create the PDF/);
     expect(getGenerateButton()).toBeEnabled();
@@ -188,7 +194,7 @@ describe('generating', () => {
 
   test('reports a print timeout after three minutes', async () => {
     await openWithDrives([{}], 600_000);
-    await press('Generate PDF');
+    await pressButton('Generate PDF');
 
     await advanceTime(180_000);
 
@@ -197,11 +203,11 @@ describe('generating', () => {
 
   test('uses miles when the display unit is kilometers', async () => {
     const app = await openWithDrives([{}]);
-    await press('Generate PDF');
+    await pressButton('Generate PDF');
     const { html } = getSharedPdf(app);
 
-    await runAndSettle(() => app.store.dispatch(updatePreferences({ distanceUnit: 'km' })));
-    await press('Generate PDF');
+    await setPreferences(app, { distanceUnit: 'km' });
+    await pressButton('Generate PDF');
 
     expect(getSharedPdf(app).html).toBe(html);
   });
@@ -211,10 +217,10 @@ describe('generating', () => {
     [true, 'Page 1 of 2'],
   ])('in Turkish with the English switch %s prints "%s"', async (isEnglish, expectedText) => {
     const app = await openWithDrives([{}]);
-    await runAndSettle(() => app.store.dispatch(updatePreferences({ language: 'tr' })));
+    await setPreferences(app, { language: 'tr' });
     await setSwitch('PDF İngilizce olsun', isEnglish);
 
-    await press('PDF oluştur');
+    await pressButton('PDF oluştur');
 
     expect(getSharedPdf(app).html).toContain(expectedText);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { BillingError } from '@/services/billing';
 import { buildStoreEntitlement, SLOW_RESPONSE_DELAY_MS } from '@dev/fakes/fake-billing';
-import { press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
+import { pressButton, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
 import { setPremiumStatus, startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import { selectEntitlementStatus } from '../entitlement-slice';
 
@@ -14,8 +14,8 @@ beforeEach(async () => {
 
 async function openPaywall() {
   await renderApp(app);
-  await press('Settings');
-  await press(/^Premium/);
+  await pressButton('Settings');
+  await pressButton(/^Premium/);
 }
 
 function getStatus() {
@@ -76,7 +76,7 @@ describe('the offer', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t reach the store/);
     app.services.billing.connection.set('online');
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('$4.99')).toBeVisible();
   });
@@ -98,7 +98,7 @@ describe('a purchase', () => {
   ])('with "%s" returns to the previous screen', async (buttonName, rowName) => {
     await openPaywall();
 
-    await press(buttonName);
+    await pressButton(buttonName);
 
     expect(screen.getByRole('button', { name: rowName })).toBeVisible();
     expect(screen.queryByText('Worthmile Premium')).toBeNull();
@@ -109,7 +109,7 @@ describe('a purchase', () => {
     app.services.billing.purchaseOutcome.set('paymentDeclined');
     await openPaywall();
 
-    await press('Start free trial');
+    await pressButton('Start free trial');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Your payment was declined/);
     expect(getStatus()).toBe('expired');
@@ -119,7 +119,7 @@ describe('a purchase', () => {
     app.services.billing.purchaseOutcome.set('cancelled');
     await openPaywall();
 
-    await press('Start free trial');
+    await pressButton('Start free trial');
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
@@ -128,7 +128,7 @@ describe('a purchase', () => {
   test('that is pending gives access when the store completes it', async () => {
     app.services.billing.purchaseOutcome.set('pending');
     await openPaywall();
-    await press('Start free trial');
+    await pressButton('Start free trial');
     expect(screen.getByRole('alert')).toHaveTextContent(/waiting for payment or approval/);
 
     await runAndSettle(() => app.services.billing.entitlement.set(buildStoreEntitlement('active')));
@@ -141,8 +141,8 @@ describe('a purchase', () => {
     await openPaywall();
     app.services.billing.connection.set('slow');
 
-    await press('Start free trial');
-    await press('Start free trial');
+    await pressButton('Start free trial');
+    await pressButton('Start free trial');
     await runAndSettle(() => jest.advanceTimersByTime(SLOW_RESPONSE_DELAY_MS));
 
     expect(startTrial).toHaveBeenCalledTimes(1);
@@ -154,7 +154,7 @@ describe('restore', () => {
     jest.spyOn(app.services.billing, 'restore').mockResolvedValue(buildStoreEntitlement('active'));
     await openPaywall();
 
-    await press('Restore purchase');
+    await pressButton('Restore purchase');
 
     expect(screen.getByText('Your subscription is restored')).toBeVisible();
     expect(getStatus()).toBe('active');
@@ -163,7 +163,7 @@ describe('restore', () => {
   test('says when there is nothing to restore', async () => {
     await openPaywall();
 
-    await press('Restore purchase');
+    await pressButton('Restore purchase');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/No active subscription/);
   });
@@ -174,7 +174,7 @@ describe('restore', () => {
       .mockRejectedValue(new BillingError('cancelled', 'No network'));
     await openPaywall();
 
-    await press('Restore purchase');
+    await pressButton('Restore purchase');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Restore didn’t finish/);
   });
@@ -184,7 +184,7 @@ describe('restore', () => {
     app.services.billing.connection.set('unreachable');
     await openPaywall();
 
-    await press('Restore purchase');
+    await pressButton('Restore purchase');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t reach the store/);
     expect(getStatus()).toBe('active');
@@ -220,7 +220,7 @@ describe('the status', () => {
     setPremiumStatus(app, 'active');
     await openPaywall();
 
-    await press('Manage subscription');
+    await pressButton('Manage subscription');
 
     expect(openUrl).toHaveBeenCalledWith('https://store.example/subscriptions');
   });

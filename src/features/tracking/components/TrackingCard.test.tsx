@@ -1,15 +1,23 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '@/app/App';
-import { updatePreferences } from '@/store/preferences-slice';
-import { recordsApi } from '@/store/records-api';
+import { MS_PER_MINUTE } from '@/units/time';
 import { createFakeLocation } from '@dev/fakes/fake-location';
-import { openTab, press, renderApp, resumeApp, runAndSettle } from '@tests/support/render-app';
-import { showFixes } from '@tests/support/show-fixes';
+import { listStoredDrives } from '@tests/support/drive-records';
+import {
+  advanceTime,
+  invalidateRecords,
+  openTab,
+  pressButton,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+  selectRadio,
+  setPreferences,
+} from '@tests/support/render-app';
+import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { startRuntime } from '@tests/support/start-runtime';
-import { advanceClockTo, createCar, listDrives, listStatuses } from '@tests/support/tracking-steps';
-
-const waitMinutes = (minutes: number) => act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+import { advanceClockTo, createCar, listStatuses } from '@tests/support/tracking-steps';
 
 describe('status', () => {
   test('starts in Work mode, waiting, with Other business', async () => {
@@ -24,7 +32,7 @@ describe('status', () => {
     const app = await renderApp();
     const car = createCar();
 
-    await showFixes(app, [...car.drive(2), ...car.park(0.5)]);
+    await sendFixesAndSettle(app, [...car.drive(2), ...car.park(0.5)]);
 
     expect(screen.getByText('2.0 mi')).toBeVisible();
   });
@@ -32,7 +40,7 @@ describe('status', () => {
   test('shows the live deduction on the Drives tab', async () => {
     const app = await renderApp();
     const car = createCar();
-    await showFixes(app, [...car.drive(2), ...car.park(0.5)]);
+    await sendFixesAndSettle(app, [...car.drive(2), ...car.park(0.5)]);
 
     await openTab('Drives');
 
@@ -41,9 +49,9 @@ describe('status', () => {
 
   test('shows no deduction or category for a personal drive', async () => {
     const app = await renderApp();
-    await press('Personal', 'radio');
+    await selectRadio('Personal');
 
-    await showFixes(app, createCar().drive(2));
+    await sendFixesAndSettle(app, createCar().drive(2));
     await openTab('Drives');
 
     expect(screen.getByText(/^Recording · /)).toBeVisible();
@@ -54,7 +62,7 @@ describe('status', () => {
   test('shows no signal while only inaccurate fixes arrive', async () => {
     const app = await renderApp();
 
-    await showFixes(
+    await sendFixesAndSettle(
       app,
       createCar()
         .park(4)
@@ -67,7 +75,7 @@ describe('status', () => {
   test('shows that tracking has stopped when updates are registered but no fixes arrive', async () => {
     await renderApp();
 
-    await waitMinutes(4);
+    await advanceTime(4 * MS_PER_MINUTE);
 
     expect(screen.getByText('Tracking stopped')).toBeVisible();
   });
@@ -80,7 +88,7 @@ describe('status', () => {
     await renderApp(app);
     startUpdates.mockRestore();
 
-    await press(/Restart tracking/);
+    await pressButton(/Restart tracking/);
 
     expect(screen.getByText('Tracking is on')).toBeVisible();
   });
@@ -90,7 +98,7 @@ describe('status', () => {
     jest.spyOn(app.services.location, 'startUpdates').mockRejectedValue(new Error('refused'));
     await renderApp(app);
 
-    await showFixes(app, createCar().park(0.5));
+    await sendFixesAndSettle(app, createCar().park(0.5));
 
     expect(screen.getByText('Tracking is on')).toBeVisible();
   });
@@ -107,7 +115,7 @@ describe('status', () => {
     await runAndSettle();
     onRender.mockClear();
 
-    await showFixes(app, createCar().park(0.5));
+    await sendFixesAndSettle(app, createCar().park(0.5));
 
     expect(onRender).not.toHaveBeenCalled();
   });
@@ -137,15 +145,15 @@ describe('lifecycle', () => {
     await renderApp(await startRuntime({ location }));
 
     location.status.set({ ...location.status.get(), isServiceEnabled: true });
-    await waitMinutes(0.25);
+    await advanceTime(15_000);
 
     expect(location.updates.get()).not.toBeNull();
   });
 
   test('ends a drive on resume when no fixes have arrived', async () => {
     const app = await renderApp();
-    await showFixes(app, createCar().drive(2));
-    advanceClockTo(Date.now() + 6 * 60_000);
+    await sendFixesAndSettle(app, createCar().drive(2));
+    advanceClockTo(Date.now() + 6 * MS_PER_MINUTE);
 
     await resumeApp();
 
@@ -154,41 +162,41 @@ describe('lifecycle', () => {
 
   test('ends a drive on the foreground timer when no fixes arrive', async () => {
     const app = await renderApp();
-    await showFixes(app, createCar().drive(2));
+    await sendFixesAndSettle(app, createCar().drive(2));
 
-    await waitMinutes(6);
+    await advanceTime(6 * MS_PER_MINUTE);
 
     expect(listStatuses(app)).toEqual(['finished']);
   });
 
   test('splits the drive when the default vehicle changes', async () => {
     const app = await renderApp();
-    await showFixes(app, createCar().drive(2));
-    const firstVehicleId = listDrives(app)[0]!.vehicleId;
+    await sendFixesAndSettle(app, createCar().drive(2));
+    const firstVehicleId = listStoredDrives(app)[0]!.vehicleId;
 
     app.services.database.execSync(`UPDATE vehicles SET isDefault = 0;
       INSERT INTO vehicles (id, name, isDefault, isArchived, createdAtMs) VALUES ('van', 'Van', 1, 0, 0)`);
-    await runAndSettle(() => app.store.dispatch(recordsApi.util.invalidateTags(['Vehicle'])));
+    await invalidateRecords(app, 'Vehicle');
 
-    expect(listDrives(app).map(({ vehicleId }) => vehicleId)).toEqual([firstVehicleId, 'van']);
+    expect(listStoredDrives(app).map(({ vehicleId }) => vehicleId)).toEqual([firstVehicleId, 'van']);
   });
 
   test('translates both notifications when the language changes', async () => {
-    const { store, services } = await renderApp();
+    const app = await renderApp();
 
-    await runAndSettle(() => store.dispatch(updatePreferences({ language: 'tr' })));
+    await setPreferences(app, { language: 'tr' });
 
-    expect(services.location.updates.get()?.title).toBe('Takip açık');
-    expect(services.notifications.ongoing.get()?.actions[1]).toEqual({ id: 'trip', label: 'Yolculuk' });
+    expect(app.services.location.updates.get()?.title).toBe('Takip açık');
+    expect(app.services.notifications.ongoing.get()?.actions[1]).toEqual({ id: 'trip', label: 'Yolculuk' });
   });
 });
 
 describe('Start and Stop', () => {
   test('Start from Off selects Work', async () => {
     await renderApp();
-    await press('Off', 'radio');
+    await selectRadio('Off');
 
-    await press('Start');
+    await pressButton('Start');
 
     expect(screen.getByRole('radio', { name: 'Work' })).toBeChecked();
   });
@@ -196,28 +204,28 @@ describe('Start and Stop', () => {
   test('Start without location opens the manual drive form', async () => {
     await renderApp(await startRuntime({ location: createFakeLocation({ access: 'denied' }) }));
 
-    await press('Start');
+    await pressButton('Start');
 
     expect(await screen.findByLabelText('Distance')).toBeVisible();
   });
 
   test('Stop says that a drive under 0.1 mi was dropped', async () => {
     const app = await renderApp();
-    await press('Start');
-    await showFixes(app, createCar().drive(0.09));
+    await pressButton('Start');
+    await sendFixesAndSettle(app, createCar().drive(0.09));
 
-    await press('Stop');
+    await pressButton('Stop');
 
     expect(screen.getByText('That drive was under 0.1 mi, so it wasn’t saved.')).toBeVisible();
-    expect(listDrives(app)).toEqual([]);
+    expect(listStoredDrives(app)).toEqual([]);
   });
 
   test('Stop on the Drives tab finishes an automatic drive', async () => {
     const app = await renderApp();
-    await showFixes(app, createCar().drive(2));
+    await sendFixesAndSettle(app, createCar().drive(2));
     await openTab('Drives');
 
-    await press('Stop');
+    await pressButton('Stop');
 
     expect(listStatuses(app)).toEqual(['finished']);
   });
@@ -228,7 +236,7 @@ describe('Start and Stop', () => {
       throw new Error('disk full');
     });
 
-    await press('Start');
+    await pressButton('Start');
 
     expect(screen.getByText(/Couldn’t update tracking/)).toBeVisible();
   });

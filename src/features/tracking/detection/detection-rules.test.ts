@@ -1,8 +1,8 @@
+import { listStoredDrives } from '@tests/support/drive-records';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 import {
   countTrackPoints,
   createCar,
-  listDrives,
   listMiles,
   listStatuses,
   moveNorth,
@@ -59,7 +59,7 @@ describe('starting', () => {
 
     await sendFixes(app, [...car.drive(2), ...car.park(6)]);
 
-    expect(listDrives(app)).toMatchObject([
+    expect(listStoredDrives(app)).toMatchObject([
       { startLat: departure.lat, startAtMs: expect.closeTo(departure.timestampMs, -1) },
     ]);
   });
@@ -81,7 +81,9 @@ describe('starting', () => {
 
     await sendFixes(app, [...car.drive(10), ...car.park(6)]);
 
-    expect(listDrives(app)).toMatchObject([{ localDate: '2027-01-10', distanceMiles: expect.closeTo(10) }]);
+    expect(listStoredDrives(app)).toMatchObject([
+      { localDate: '2027-01-10', distanceMiles: expect.closeTo(10) },
+    ]);
   });
 });
 
@@ -106,13 +108,13 @@ describe('stopping', () => {
 
     await sendFixes(app, [...drivingFixes, ...parkedFixes]);
 
-    expect(listDrives(app)).toMatchObject([{ endAtMs: parkedFixes[0]!.timestampMs }]);
+    expect(listStoredDrives(app)).toMatchObject([{ endAtMs: parkedFixes[0]!.timestampMs }]);
   });
 
   test('does not count a walk after parking', async () => {
     await sendFixes(app, [...car.drive(1), ...car.park(0.5), ...car.drive(0.3, 3)]);
 
-    expect(listDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(1) }]);
+    expect(listStoredDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(1) }]);
   });
 
   test('ends a drive while only inaccurate fixes arrive', async () => {
@@ -217,7 +219,7 @@ describe('gaps', () => {
 
     await sendFixes(app, car.park(1));
 
-    expect(listDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(2.5) }]);
+    expect(listStoredDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(2.5) }]);
   });
 
   test('reports a slow gap of over a mile between two parking positions', async () => {
@@ -236,7 +238,7 @@ describe('gaps', () => {
 
     await sendFixes(app, car.park(6));
 
-    expect(listDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(1) }]);
+    expect(listStoredDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(1) }]);
   });
 
   test('reports such a gap even if no drive was open', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { createFakeNotifications } from '@dev/fakes/fake-notifications';
-import { getJanuaryMs } from '@tests/support/drive-records';
-import { press, renderApp, resumeApp, typeText } from '@tests/support/render-app';
-import { showFixes } from '@tests/support/show-fixes';
+import { getJanuaryMs, listStoredDrives } from '@tests/support/drive-records';
+import { pressButton, renderApp, resumeApp, typeText } from '@tests/support/render-app';
+import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { startRuntime } from '@tests/support/start-runtime';
-import { createCar, listDrives } from '@tests/support/tracking-steps';
+import { createCar } from '@tests/support/tracking-steps';
 
 test('no prompt appears until the driver taps', async () => {
   const location = createFakeLocation({ access: 'undetermined' });
@@ -28,7 +28,7 @@ test.each([
   const location = createFakeLocation(status);
   await renderApp(await startRuntime({ location }));
 
-  await press(new RegExp(actionLabel));
+  await pressButton(new RegExp(actionLabel));
 
   expect(location.prompts).toEqual(expectedPrompts);
   expect(screen.queryByText(actionLabel)).toBeNull();
@@ -40,7 +40,7 @@ test('a refused foreground prompt is not followed by a background prompt', async
   location.promptAnswer.set('denied');
   await renderApp(await startRuntime({ location }));
 
-  await press(/Allow location/);
+  await pressButton(/Allow location/);
 
   expect(location.prompts).toEqual(['foreground']);
 });
@@ -49,7 +49,7 @@ test('turning notifications on shows the category buttons', async () => {
   const notifications = createFakeNotifications({ isGranted: false });
   await renderApp(await startRuntime({ notifications }));
 
-  await press(/Turn on notifications/);
+  await pressButton(/Turn on notifications/);
 
   expect(notifications.ongoing.get()?.actions.map(({ label }) => label)).toEqual([
     'Pickup',
@@ -62,9 +62,9 @@ describe('after an interruption', () => {
   async function renderInterruptedApp() {
     const app = await renderApp();
     const car = createCar();
-    await showFixes(app, car.park(1));
+    await sendFixesAndSettle(app, car.park(1));
     car.drive(20);
-    await showFixes(app, car.park(1));
+    await sendFixesAndSettle(app, car.park(1));
     return app;
   }
 
@@ -79,9 +79,9 @@ describe('after an interruption', () => {
   test('adding the missing drive hides the banner', async () => {
     await renderInterruptedApp();
 
-    await press(/Add the missing drive/);
+    await pressButton(/Add the missing drive/);
     await typeText('Distance', '22');
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByLabelText('Work miles: 22.0')).toBeVisible();
     expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
@@ -90,11 +90,11 @@ describe('after an interruption', () => {
   test('the missing drive takes the times of the gap', async () => {
     const app = await renderInterruptedApp();
 
-    await press(/Add the missing drive/);
+    await pressButton(/Add the missing drive/);
     await typeText('Distance', '22');
-    await press('Save');
+    await pressButton('Save');
 
-    expect(listDrives(app)).toMatchObject([
+    expect(listStoredDrives(app)).toMatchObject([
       {
         startAtMs: expect.closeTo(getJanuaryMs(10, 12, 1), -3),
         endAtMs: expect.closeTo(getJanuaryMs(10, 12, 41) + 5000, -3),
@@ -105,7 +105,7 @@ describe('after an interruption', () => {
   test('dismissing hides the banner', async () => {
     await renderInterruptedApp();
 
-    await press('Dismiss');
+    await pressButton('Dismiss');
 
     expect(screen.queryByText(/Tracking was interrupted/)).toBeNull();
   });

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { updatePreferences } from '@/store/preferences-slice';
-import { press, renderApp, runAndSettle, setSwitch } from '@tests/support/render-app';
+import { pressButton, renderApp, selectRadio, setPreferences, setSwitch } from '@tests/support/render-app';
 import { selectTrackingSettings } from '../tracking-slice';
 
 async function openTrackingSettings() {
   const app = await renderApp();
-  await press('Settings');
-  await press(/^Tracking/);
+  await pressButton('Settings');
+  await pressButton(/^Tracking/);
   return app;
 }
 
@@ -21,17 +20,17 @@ test('turning auto-tracking off stops location updates', async () => {
 test('stores the chosen stop delay', async () => {
   const { store } = await openTrackingSettings();
 
-  await press('3', 'radio');
+  await selectRadio('3');
 
   expect(selectTrackingSettings(store.getState()).stopDelayMinutes).toBe(3);
 });
 
 test('stores a start speed that is shown in km/h as mph', async () => {
-  const { store } = await openTrackingSettings();
-  await runAndSettle(() => store.dispatch(updatePreferences({ distanceUnit: 'km' })));
+  const app = await openTrackingSettings();
+  await setPreferences(app, { distanceUnit: 'km' });
 
-  await press('24', 'radio');
+  await selectRadio('24');
 
   expect(screen.getByText(/above 24 km\/h/)).toBeVisible();
-  expect(selectTrackingSettings(store.getState()).startSpeedMph).toBe(15);
+  expect(selectTrackingSettings(app.store.getState()).startSpeedMph).toBe(15);
 });

@@ -6,7 +6,14 @@ import {
   storeReading,
   storeVehicle,
 } from '@tests/support/drive-records';
-import { answerDialog, openTab, pickDateTime, press, renderApp, typeText } from '@tests/support/render-app';
+import {
+  answerDialog,
+  openTab,
+  pickDateTime,
+  pressButton,
+  renderApp,
+  typeText,
+} from '@tests/support/render-app';
 import { startRuntime, type TestRuntime } from '@tests/support/start-runtime';
 
 /** "My car" has one 10-mile drive today. */
@@ -16,8 +23,8 @@ async function openVehicles(storeRecords: (app: TestRuntime) => unknown = () => 
   storeRecords(app);
   await renderApp(app);
   await openTab('Drives');
-  await press('All vehicles');
-  await press('Manage vehicles');
+  await pressButton('All vehicles');
+  await pressButton('Manage vehicles');
   return app;
 }
 
@@ -33,13 +40,13 @@ test('starts with a default vehicle that has no reading', async () => {
 
 test('adds a vehicle with its details and odometer', async () => {
   await openVehicles();
-  await press('Add a vehicle');
+  await pressButton('Add a vehicle');
   await typeText('Name', 'Van');
   await typeText('Current odometer (optional)', '45,210');
   await typeText('Make', 'Toyota');
   await typeText('Year', '2021');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(getCard(/Van/)).toHaveTextContent(/Van2021 ToyotaOdometer45,210.0 mi/);
 });
@@ -51,7 +58,7 @@ test.each([
   ['Current odometer (optional)', '2000001', 'Enter 2,000,000 mi or less.'],
 ])('rejects %s "%s"', async (label, text, message) => {
   await openVehicles();
-  await press('Add a vehicle');
+  await pressButton('Add a vehicle');
 
   await typeText(label, text);
 
@@ -60,30 +67,30 @@ test.each([
 
 test('renames a vehicle', async () => {
   await openVehicles();
-  await press(/My car/);
-  await press('Edit');
+  await pressButton(/My car/);
+  await pressButton('Edit');
 
   await typeText('Name', 'Prius');
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Prius')).toBeVisible();
 });
 
 test('makes another vehicle the default', async () => {
   await openVehicles(storeVan);
-  await press(/Van/);
+  await pressButton(/Van/);
 
-  await press('Make default');
+  await pressButton('Make default');
 
   expect(screen.getByText('Default')).toBeVisible();
 });
 
 test('returns to the list after deleting a vehicle', async () => {
   const app = await openVehicles(storeVan);
-  await press(/Van/);
-  await press('Edit');
+  await pressButton(/Van/);
+  await pressButton('Edit');
 
-  await press('Delete vehicle');
+  await pressButton('Delete vehicle');
   await answerDialog(app, true);
 
   expect(screen.getAllByRole('button', { name: /Odometer/ })).toHaveLength(1);
@@ -91,22 +98,22 @@ test('returns to the list after deleting a vehicle', async () => {
 
 test('says which vehicle becomes the default before archiving', async () => {
   const { services } = await openVehicles(storeVan);
-  await press(/My car/);
-  await press('Edit');
+  await pressButton(/My car/);
+  await pressButton('Edit');
 
-  await press('Archive vehicle');
+  await pressButton('Archive vehicle');
 
   expect(services.dialogs.openDialog.get()?.message).toMatch(/Van becomes your default.$/);
 });
 
 test('restores an archived vehicle', async () => {
   const app = await openVehicles(storeVan);
-  await press(/My car/);
-  await press('Edit');
-  await press('Archive vehicle');
+  await pressButton(/My car/);
+  await pressButton('Edit');
+  await pressButton('Archive vehicle');
   await answerDialog(app, true);
 
-  await press('Restore vehicle');
+  await pressButton('Restore vehicle');
 
   expect(screen.queryByText('Archived')).toBeNull();
 });
@@ -114,27 +121,27 @@ test('restores an archived vehicle', async () => {
 describe('the odometer log', () => {
   async function openLog(storeRecords?: (app: TestRuntime) => unknown) {
     const app = await openVehicles(storeRecords);
-    await press(/My car/);
+    await pressButton(/My car/);
     return app;
   }
 
   test('gives values to the drives after a backdated reading', async () => {
     await openLog();
-    await press('Add reading');
+    await pressButton('Add reading');
     await typeText('Odometer', '5000');
     await pickDateTime('Read on: date', '2027-01-02');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(getCard(/Today, 9:00 AM/)).toHaveTextContent(/5,010.0 mi.*from 5,000.0 mi/);
   });
 
   test('asks before saving a lower reading', async () => {
     const { services } = await openLog(storeFirstReading);
-    await press('Add reading');
+    await pressButton('Add reading');
     await typeText('Odometer', '1005');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(services.dialogs.openDialog.get()?.message).toBe(
       '1,005.0 mi is lower than the reading before it, 1,010.0 mi. Save it anyway?',
@@ -143,7 +150,7 @@ describe('the odometer log', () => {
 
   test('rejects a reading in the future', async () => {
     await openLog();
-    await press('Add reading');
+    await pressButton('Add reading');
 
     await pickDateTime('Read on: date', '2027-01-11');
 
@@ -152,19 +159,19 @@ describe('the odometer log', () => {
 
   test('moves later drives when a reading is corrected', async () => {
     const app = await openLog(storeFirstReading);
-    await press(/Jan 1,/);
+    await pressButton(/Jan 1,/);
 
     await typeText('Odometer', '1100');
-    await press('Save');
+    await pressButton('Save');
 
     expect(listOdometerRanges(app)).toEqual([[1100, 1110]]);
   });
 
   test('deletes a reading after confirmation', async () => {
     const app = await openLog(storeFirstReading);
-    await press(/Jan 1,/);
+    await pressButton(/Jan 1,/);
 
-    await press('Delete reading');
+    await pressButton('Delete reading');
     await answerDialog(app, true);
 
     expect(screen.getByText('No readings yet')).toBeVisible();

@@ -4,6 +4,7 @@ import { saveEarning } from '@/features/earnings/earning-repository';
 import type { Expense } from '@/features/expenses/expense';
 import { saveExpense } from '@/features/expenses/expense-repository';
 import { getLocalDate } from '@/units/time';
+import type { TestRuntime } from './start-runtime';
 
 const MORNING_MS = new Date(2027, 0, 10, 9).getTime();
 
@@ -34,7 +35,7 @@ export function buildExpense(overrides: Partial<Expense> = {}): Expense {
   };
 }
 
-export function addEarning(database: Database, { earnedAtMs = Date.now(), ...fields }: Partial<Earning>) {
+export function storeEarning(database: Database, { earnedAtMs = Date.now(), ...fields }: Partial<Earning>) {
   saveEarning(
     database,
     buildEarning({
@@ -47,9 +48,17 @@ export function addEarning(database: Database, { earnedAtMs = Date.now(), ...fie
   );
 }
 
-export function addExpense(database: Database, { spentAtMs = Date.now(), ...fields }: Partial<Expense>) {
+export function storeExpense(database: Database, { spentAtMs = Date.now(), ...fields }: Partial<Expense>) {
   saveExpense(
     database,
     buildExpense({ id: crypto.randomUUID(), localDate: getLocalDate(spentAtMs), spentAtMs, ...fields }),
   );
+}
+
+export function listStoredEarnings({ services }: TestRuntime) {
+  return services.database.getAllSync<Earning>('SELECT * FROM earnings', []);
+}
+
+export function listStoredExpenses({ services }: TestRuntime) {
+  return services.database.getAllSync<Expense>('SELECT * FROM expenses', []);
 }

@@ -5,7 +5,7 @@ import type { TestRuntime } from './start-runtime';
 import { sendFixes } from './tracking-steps';
 
 /** Delivers `fixes` to a rendered app, and lets its screens update. */
-export async function showFixes(app: TestRuntime, fixes: LocationFix[]) {
+export async function sendFixesAndSettle(app: TestRuntime, fixes: LocationFix[]) {
   await act(() => sendFixes(app, fixes));
   await runAndSettle();
 }
