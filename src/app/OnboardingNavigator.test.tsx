@@ -59,9 +59,14 @@ test('shows the saved odometer when the vehicle step is opened again', async () 
   expect(screen.getByLabelText('Odometer now')).toHaveDisplayValue('45210');
 });
 
-test('asks for location only after its explanation', async () => {
+test('does not ask for location while its explanation shows', async () => {
   const { services } = await launchAtStep(3);
+
   expect(services.location.prompts).toEqual([]);
+});
+
+test('asks for foreground and then background location on Allow location', async () => {
+  const { services } = await launchAtStep(3);
 
   await pressButton('Allow location');
 
@@ -112,13 +117,20 @@ test('omits offer reading on iOS', async () => {
   expect(screen.getByRole('button', { name: 'Finish setup' })).toBeVisible();
 });
 
-test('saves the targets and ends on the Dashboard', async () => {
+test('saves the targets', async () => {
   const { store } = await launchAtStep(6);
 
   await typeText('Minimum per hour', '25');
   await pressButton('Finish setup');
 
   expect(selectCriteria(store.getState()).minPerHourCents).toBe(2500);
+});
+
+test('ends on the Dashboard', async () => {
+  await launchAtStep(6);
+
+  await pressButton('Finish setup');
+
   expect(screen.getByLabelText('Profit: $0.00')).toBeVisible();
 });
 

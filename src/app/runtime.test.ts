@@ -22,14 +22,18 @@ test('stores a changed setting without waiting for a timer', async () => {
 });
 
 test.each([
-  ['invalid JSON', '{"preferences":'],
-  ['an invalid value', '{"preferences":"{\\"language\\":7}","_persist":"{\\"version\\":1}"}'],
-  ['a newer version', '{"_persist":"{\\"version\\":2}"}'],
-])('does not overwrite stored state with %s', async (_description, storedJson) => {
+  ['invalid JSON', '{"preferences":', 'invalidSettings'],
+  [
+    'an invalid value',
+    '{"preferences":"{\\"language\\":7}","_persist":"{\\"version\\":1}"}',
+    'invalidSettings',
+  ],
+  ['a newer version', '{"_persist":"{\\"version\\":2}"}', 'newerVersion'],
+])('does not overwrite stored state with %s', async (_description, storedJson, failure) => {
   const services = await createFakeServices();
   await services.stateStorage.setItem(STORAGE_KEY, storedJson);
 
-  await expect(createRuntime(services).start()).rejects.toThrow();
+  await expect(createRuntime(services).start()).rejects.toMatchObject({ failure });
 
   expect(await services.stateStorage.getItem(STORAGE_KEY)).toBe(storedJson);
 });

@@ -23,11 +23,11 @@ function getContrastRatio(first: string, second: string) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each([
+describe.each([
   ['dark', darkColors],
   ['light', lightColors],
-])('%s text has a contrast of at least 4.5 on its surfaces', (_theme, colors) => {
-  expect(
-    TEXT_ON_SURFACE.filter(([text, surface]) => getContrastRatio(colors[text], colors[surface]) < 4.5),
-  ).toEqual([]);
+])('in the %s theme', (_theme, colors) => {
+  test.each(TEXT_ON_SURFACE)('%s on %s has a contrast ratio of at least 4.5', (text, surface) => {
+    expect(getContrastRatio(colors[text], colors[surface])).toBeGreaterThanOrEqual(4.5);
+  });
 });

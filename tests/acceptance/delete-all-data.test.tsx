@@ -130,12 +130,13 @@ test('a subscriber gets premium back', async () => {
 
 test('a failure after the commit is not shown as a failed deletion', async () => {
   const app = await renderApp();
-  jest.spyOn(app.services.offerReader!, 'resetSettings').mockImplementation(() => {
+  const resetSettings = jest.spyOn(app.services.offerReader!, 'resetSettings').mockImplementation(() => {
     throw new Error('The React context is lost');
   });
 
   await deleteThroughSettings(app);
 
+  expect(resetSettings).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
   expect(screen.queryByText(/Couldn’t save/)).toBeNull();
 });

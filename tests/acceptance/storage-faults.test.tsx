@@ -245,10 +245,13 @@ describe('process death during a restore', () => {
 
 test('a restore that is committed is not shown as failed if tracking cannot resume', async () => {
   const app = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
-  jest.spyOn(app.services.notifications, 'showOngoing').mockRejectedValue(new Error('No channel'));
+  const showOngoing = jest
+    .spyOn(app.services.notifications, 'showOngoing')
+    .mockRejectedValue(new Error('No channel'));
 
   await answerDialog(app, true);
 
+  expect(showOngoing).toHaveBeenCalled();
   expect(readRecords(app.services.database).drives).toHaveLength(3);
   expect(screen.queryByText(/your data is unchanged/)).toBeNull();
 });

@@ -89,7 +89,7 @@ describe('restore', () => {
     const tables = dumpTables(services.database);
     services.database.execSync('PRAGMA max_page_count = 100');
 
-    await expect(store.dispatch(restoreBackup(backup))).rejects.toThrow();
+    await expect(store.dispatch(restoreBackup(backup))).rejects.toThrow('database or disk is full');
 
     expect(dumpTables(services.database)).toEqual(tables);
     expect(selectLanguage(store.getState())).toBe('en');

@@ -16,9 +16,8 @@ test('pages through drives with the same start time without repeating one', asyn
   const firstPage = getDrivePage(database, NO_FILTER, null).drives;
   const secondPage = getDrivePage(database, NO_FILTER, firstPage.at(-1)!).drives;
 
-  expect([secondPage.length, new Set([...firstPage, ...secondPage].map(({ id }) => id)).size]).toEqual([
-    10, 40,
-  ]);
+  expect(secondPage).toHaveLength(10);
+  expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(40);
 });
 
 test('totals a whole day that is longer than the page', async () => {

@@ -15,7 +15,8 @@ test('pages through offers with equal times without a gap or a repeat', async ()
   const firstPage = getOfferPage(database, null, null).offers;
   const secondPage = getOfferPage(database, null, firstPage.at(-1)).offers;
 
-  expect([firstPage.length, secondPage.length]).toEqual([30, 15]);
+  expect(firstPage).toHaveLength(30);
+  expect(secondPage).toHaveLength(15);
   expect(new Set([...firstPage, ...secondPage].map((offer) => offer.id)).size).toBe(45);
 });
 

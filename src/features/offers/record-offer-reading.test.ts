@@ -165,10 +165,8 @@ describe('the overlay', () => {
 
       await sendReadingAt(0);
 
-      expect({ overlay: getOverlay(), offerCount: listOffers().length }).toEqual({
-        overlay: null,
-        offerCount: 1,
-      });
+      expect(getOverlay()).toBeNull();
+      expect(listOffers()).toHaveLength(1);
     },
   );
 });

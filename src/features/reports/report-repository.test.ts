@@ -37,15 +37,20 @@ describe('the filter', () => {
     ]);
   });
 
-  test.each<[Partial<ReportFilter>, string[]]>([
-    [{}, ['first', 'van', 'last']],
-    [{ includesPersonal: true }, ['first', 'van', 'personal', 'last']],
-    [{ vehicleId: 'van' }, ['van']],
-  ])('for December with %j lists and counts %j', (overrides, expectedIds) => {
+  describe.each<[Partial<ReportFilter>, string[], number]>([
+    [{}, ['first', 'van', 'last'], 3],
+    [{ includesPersonal: true }, ['first', 'van', 'personal', 'last'], 4],
+    [{ vehicleId: 'van' }, ['van'], 1],
+  ])('for December with %j', (overrides, expectedIds, expectedCount) => {
     const filter = buildFilter({ firstDate: '2026-12-01', lastDate: '2026-12-31', ...overrides });
 
-    expect(listReportDrives(database, filter).map(({ id }) => id)).toEqual(expectedIds);
-    expect(getReportTotals(database, filter).driveCount).toBe(expectedIds.length);
+    test('lists the matching drives', () => {
+      expect(listReportDrives(database, filter).map(({ id }) => id)).toEqual(expectedIds);
+    });
+
+    test('counts the matching drives', () => {
+      expect(getReportTotals(database, filter).driveCount).toBe(expectedCount);
+    });
   });
 
   test.each([

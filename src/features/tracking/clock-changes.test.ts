@@ -55,10 +55,8 @@ test('continues a manual drive after the clock is set back with auto-tracking of
   await app.runtime.runTask(handleAppResume());
   await sendFixes(app, [...car.park(0.1), ...car.drive(2), ...car.park(6)]);
 
-  expect([listMiles(app), listStatuses(app)]).toEqual([
-    [2, 3],
-    ['recording', 'finished'],
-  ]);
+  expect(listMiles(app)).toEqual([2, 3]);
+  expect(listStatuses(app)).toEqual(['recording', 'finished']);
 });
 
 test.each([1, 15, 60])('records a drive while the clock is %d minutes behind GPS time', async (minutes) => {

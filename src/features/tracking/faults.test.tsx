@@ -104,7 +104,8 @@ describe('after location access is revoked during a drive', () => {
   });
 
   test('the drive is finished with its miles', () => {
-    expect([listStatuses(app), listMiles(app)]).toEqual([['finished'], [2]]);
+    expect(listStatuses(app)).toEqual(['finished']);
+    expect(listMiles(app)).toEqual([2]);
   });
 
   test('a banner asks for access', () => {

@@ -217,12 +217,9 @@ describe('stopAllTracking', () => {
 
     await runTask(stopAllTracking());
 
-    const { location, notifications } = app.services;
-    expect([listStatuses(app), location.updates.get(), notifications.ongoing.get()]).toEqual([
-      ['finished'],
-      null,
-      null,
-    ]);
+    expect(listStatuses(app)).toEqual(['finished']);
+    expect(app.services.location.updates.get()).toBeNull();
+    expect(app.services.notifications.ongoing.get()).toBeNull();
   });
 
   test('lets no batch write until tracking is resumed', async () => {

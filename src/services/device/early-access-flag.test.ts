@@ -19,14 +19,14 @@ test('requests the configured URL and adds nothing to it', async () => {
 });
 
 test.each([
-  ['an error status', 503, { earlyAccess: false }],
-  ['a sign-in page', 200, '<html>Join this Wi-Fi network</html>'],
-  ['a missing field', 200, {}],
-  ['a string value', 200, { earlyAccess: 'false' }],
-])('rejects %s', async (_description, status, body) => {
+  ['an error status', 503, { earlyAccess: false }, { status: 503 }],
+  ['a sign-in page', 200, '<html>Join this Wi-Fi network</html>', { name: 'SyntaxError' }],
+  ['a missing field', 200, {}, { name: 'ZodError' }],
+  ['a string value', 200, { earlyAccess: 'false' }, { name: 'ZodError' }],
+])('rejects %s', async (_description, status, body, expectedError) => {
   const { url } = await startLoopbackServer(respondWith(status, body));
 
-  await expect(createDeviceEarlyAccessFlag(url).fetchIsEnabled()).rejects.toBeDefined();
+  await expect(createDeviceEarlyAccessFlag(url).fetchIsEnabled()).rejects.toMatchObject(expectedError);
 });
 
 test('rejects after 10 seconds without a response', async () => {

@@ -45,9 +45,11 @@ test('the reminder leads to an export', async () => {
   ]);
 });
 
-test('every tab opens after restoring values that are valid but implausible', async () => {
-  const source = await startRuntimeWithHistory();
-  source.services.database.execSync(`
+test.each(['Drives', 'Offers', 'Expenses', 'Profit', 'Dashboard'])(
+  'the %s tab opens after restoring values that are valid but implausible',
+  async (tab) => {
+    const source = await startRuntimeWithHistory();
+    source.services.database.execSync(`
     UPDATE vehicles SET name = '', year = -1;
     UPDATE drives SET startLat = 500, startLon = NULL, startAddress = NULL, endAtMs = 0, distanceMiles = 1e12;
     UPDATE drives SET localDate = '9999-12-31', endAtMs = NULL WHERE rowid = 1;
@@ -55,14 +57,13 @@ test('every tab opens after restoring values that are valid but implausible', as
     UPDATE expenses SET amountCents = 1e12, spentAtMs = 2e14;
     UPDATE earnings SET localDate = '0001-01-01';
   `);
-  const app = await pickBackup(await exportBackupText(source));
-  await answerDialog(app, true);
-  screen.unmount();
-  await renderApp(app);
+    const app = await pickBackup(await exportBackupText(source));
+    await answerDialog(app, true);
+    screen.unmount();
+    await renderApp(app);
 
-  for (const tab of ['Drives', 'Offers', 'Expenses', 'Profit', 'Dashboard']) {
     await openTab(tab);
 
     expect(screen.queryByText(/Something went wrong|Couldn’t load|NaN|Infinity|Invalid Date/)).toBeNull();
-  }
-});
+  },
+);

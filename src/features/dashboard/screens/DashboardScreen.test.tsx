@@ -27,7 +27,7 @@ test('switches from today to this week', async () => {
   expect(screen.getByLabelText('Earnings: $50.00')).toBeVisible();
 });
 
-test('starts from zero when the date changes', async () => {
+test('resets today’s totals when the date changes', async () => {
   await renderWithEarning(Date.now());
   expect(screen.getByLabelText('Profit: $50.00')).toBeVisible();
 
@@ -52,9 +52,15 @@ test('shows the last five offers as a background task records them', async () =>
   ]);
 });
 
-test('shows one banner until the driver asks for the rest', async () => {
+test('hides every banner after the first', async () => {
   await renderApp();
+
+  expect(screen.getByText('Set up offer reading')).toBeVisible();
   expect(screen.queryByText('Add a reading')).toBeNull();
+});
+
+test('shows the other banners on request', async () => {
+  await renderApp();
 
   await pressButton('1 more notice');
 
@@ -70,7 +76,7 @@ test('the notifications banner can be dismissed', async () => {
   expect(screen.getByText('1 more notice')).toBeVisible();
 });
 
-test('a dismissed set-up banner stays away after a restart', async () => {
+test('a dismissed set-up banner stays hidden after a restart', async () => {
   const { services } = await renderApp();
   await pressButton('Dismiss');
   screen.unmount();
@@ -80,7 +86,7 @@ test('a dismissed set-up banner stays away after a restart', async () => {
   expect(screen.queryByText('Set up offer reading')).toBeNull();
 });
 
-test('the odometer banner leads straight to a reading, which clears it', async () => {
+test('saving a reading from the odometer banner removes the banner', async () => {
   await renderApp();
   await pressButton('1 more notice');
   await pressButton(/Add a reading/);

@@ -86,6 +86,7 @@ test.each([
 test('has no edit controls while the drive is recording', async () => {
   await openDetail({ status: 'recording', endAtMs: null });
 
+  expect(screen.getByText(/^Odometer 1,000/)).toBeVisible();
   expect(screen.queryAllByRole('button', { name: /Edit|Split|Delete/ })).toEqual([]);
 });
 

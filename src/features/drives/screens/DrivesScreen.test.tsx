@@ -75,7 +75,8 @@ test('filters by mode', async () => {
 
   await selectRadio('Personal');
 
-  expect([listRows().length, screen.getAllByText('4.0 mi personal').length]).toEqual([1, 1]);
+  expect(listRows()).toHaveLength(1);
+  expect(screen.getByText('4.0 mi personal')).toBeVisible();
 });
 
 test('filters by vehicle', async () => {
@@ -84,7 +85,8 @@ test('filters by vehicle', async () => {
   await pressButton('All vehicles');
   await selectRadio('Van');
 
-  expect([listRows().length, screen.getAllByText('4.0 mi for work · $2.90').length]).toEqual([1, 1]);
+  expect(listRows()).toHaveLength(1);
+  expect(screen.getByText('4.0 mi for work · $2.90')).toBeVisible();
 });
 
 test('clears filters that match nothing', async () => {

@@ -65,11 +65,19 @@ describe('the list', () => {
     expect(screen.getByRole('group', { name: 'Lyft: $37.00' })).toBeVisible();
   });
 
+  test('counts consecutive deletions in one snackbar', async () => {
+    await renderEarnings();
+
+    await swipeFirstRow();
+    await swipeFirstRow();
+
+    expect(screen.getByText('2 earnings deleted')).toBeVisible();
+  });
+
   test('undoes several swipes at once', async () => {
     await renderEarnings();
     await swipeFirstRow();
     await swipeFirstRow();
-    expect(screen.getByText('2 earnings deleted')).toBeVisible();
 
     await pressButton('Undo');
 

@@ -111,6 +111,7 @@ test('keeps the input after a failed save', async () => {
 
   await pressButton('Save expense');
 
+  expect(screen.getByText(/^Couldn’t save/)).toBeVisible();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
 });
 
@@ -126,15 +127,22 @@ test('keeps the date of an expense from another time zone when only its amount c
   expect(listStoredExpenses(app)).toEqual([buildExpense({ ...stored, amountCents: 4100 })]);
 });
 
-test('links to the month of an expense that was saved outside the visible one', async () => {
-  await renderForm({});
-  await pickDateTime('Date and time: date', '2026-11-20');
-  await pressButton('Save expense');
-  expect(screen.getByText('Saved to November 2026')).toBeVisible();
+describe('an expense that is saved outside the visible month', () => {
+  beforeEach(async () => {
+    await renderForm({});
+    await pickDateTime('Date and time: date', '2026-11-20');
+    await pressButton('Save expense');
+  });
 
-  await pressButton('View');
+  test('has its month named in a snackbar', () => {
+    expect(screen.getByText('Saved to November 2026')).toBeVisible();
+  });
 
-  expect(screen.getByRole('button', { name: /Gas/ })).toHaveTextContent(/Nov 20, 2026/);
+  test('is listed after a press on View', async () => {
+    await pressButton('View');
+
+    expect(screen.getByRole('button', { name: /Gas/ })).toHaveTextContent(/Nov 20, 2026/);
+  });
 });
 
 test('omits archived vehicles', async () => {

@@ -88,13 +88,24 @@ describe('deleting', () => {
     expect(screen.getByText('$25.00')).toBeVisible();
   });
 
-  test('one Undo restores deletions from the list and from the form', async () => {
-    await renderExpenses();
+  async function deleteFromListAndForm() {
     await swipeFirstRow();
     await swipeFirstRow();
     await pressButton(/Gas/);
     await pressButton('Delete expense');
+  }
+
+  test('one snackbar counts deletions from the list and from the form', async () => {
+    await renderExpenses();
+
+    await deleteFromListAndForm();
+
     expect(screen.getByText('3 expenses deleted')).toBeVisible();
+  });
+
+  test('one Undo restores deletions from the list and from the form', async () => {
+    await renderExpenses();
+    await deleteFromListAndForm();
 
     await pressButton('Undo');
 

@@ -152,14 +152,20 @@ test('keeps the platform that the driver chose when the payout changes', async (
   expect(listStoredEarnings(app)).toMatchObject([{ platform: 'lyft', amountCents: 1500 }]);
 });
 
-test('keeps the earning when the offer is deleted, and says so', async () => {
+test('says that the earning is kept before the offer is deleted', async () => {
+  const { services } = await renderOffer();
+  await savePayout('14.50');
+
+  await pressButton('Delete offer');
+
+  expect(services.dialogs.openDialog.get()!.message).toContain('$14.50 you received stays in your earnings');
+});
+
+test('keeps the earning when the offer is deleted', async () => {
   const app = await renderOffer();
   await savePayout('14.50');
-  await pressButton('Delete offer');
-  expect(app.services.dialogs.openDialog.get()!.message).toContain(
-    '$14.50 you received stays in your earnings',
-  );
 
+  await pressButton('Delete offer');
   await answerDialog(app, true);
 
   expect(listStoredEarnings(app)).toMatchObject([{ offerId: null, amountCents: 1450 }]);

@@ -2,14 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { checkOffer } from '@tests/support/offer-steps';
 import { doubleTapButton, pressButton, renderApp, typeText } from '@tests/support/render-app';
 
-test('explains a borderline offer', async () => {
+test.each([
+  ['the reason', 'Good per hour, low per mile'],
+  ['the payout after costs', '$9.82'],
+  ['the payout that would meet both targets', '$15.20'],
+])('shows %s for a borderline offer', async (_description, expectedText) => {
   await renderApp();
 
   await checkOffer('$14,38', '15.2', '30');
 
-  expect(screen.getByText('Good per hour, low per mile')).toBeVisible();
-  expect(screen.getByText('$9.82')).toBeVisible();
-  expect(screen.getByText('$15.20')).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test('updates the verdict as the driver types', async () => {

@@ -10,10 +10,17 @@ async function openReaderScreen(app) {
   return app;
 }
 
-test('opens system settings only after the driver agrees', async () => {
+test('does not open system settings before the driver agrees', async () => {
+  const { services } = await openReaderScreen(await startRuntime());
+
+  await pressButton('Set up offer reading');
+
+  expect(services.offerReader.status.get().isEnabled).toBe(false);
+});
+
+test('opens system settings when the driver agrees', async () => {
   const { services } = await openReaderScreen(await startRuntime());
   await pressButton('Set up offer reading');
-  expect(services.offerReader.status.get().isEnabled).toBe(false);
 
   await pressButton('Agree and open settings');
 

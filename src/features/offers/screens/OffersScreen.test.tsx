@@ -69,6 +69,7 @@ test('offers a retry when the list cannot be read', async () => {
 
   await pressButton('Try again');
 
+  expect(screen.getByText('$12.00 · DoorDash')).toBeVisible();
   expect(screen.queryByText('Couldn’t load this')).toBeNull();
 });
 
@@ -78,6 +79,7 @@ test("hides the previous filter's offers when the next filter cannot be read", a
 
   await selectRadio('Decline');
 
+  expect(screen.getByText('Couldn’t load this')).toBeVisible();
   expect(screen.queryByText('$12.00 · DoorDash')).toBeNull();
 });
 

@@ -71,9 +71,14 @@ describe('the preview', () => {
     expect(screen.getByText('The drive being recorded is added when it ends.')).toBeOnTheScreen();
   });
 
-  test('asks to confirm a default rate only while the range uses one', async () => {
+  test('asks to confirm a default rate that the range uses', async () => {
     await openWithDrives([{}, { localDate: '2026-12-05' }]);
+
     expect(screen.getByRole('button', { name: /2027 rate/ })).toBeOnTheScreen();
+  });
+
+  test('does not ask to confirm a default rate outside the range', async () => {
+    await openWithDrives([{}, { localDate: '2026-12-05' }]);
 
     await selectRadio('Last year');
 
@@ -209,6 +214,7 @@ describe('generating', () => {
     await setPreferences(app, { distanceUnit: 'km' });
     await pressButton('Generate PDF');
 
+    expect(app.services.sharing.sharedFiles).toHaveLength(2);
     expect(getSharedPdf(app).html).toBe(html);
   });
 

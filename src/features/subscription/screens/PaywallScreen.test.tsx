@@ -43,6 +43,7 @@ describe('the offer', () => {
 
     await openPaywall();
 
+    expect(screen.getByRole('button', { name: 'Start free trial' })).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
   });
 
@@ -70,10 +71,17 @@ describe('the offer', () => {
     expect(screen.queryByRole('button', { name: 'Start free trial' })).toBeNull();
   });
 
+  test('is replaced by an error if the store is unreachable', async () => {
+    app.services.billing.connection.set('unreachable');
+
+    await openPaywall();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t reach the store/);
+  });
+
   test('loads on a retry after the store was unreachable', async () => {
     app.services.billing.connection.set('unreachable');
     await openPaywall();
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t reach the store/);
     app.services.billing.connection.set('online');
 
     await pressButton('Try again');
@@ -125,11 +133,19 @@ describe('a purchase', () => {
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
   });
 
+  test('that is pending says what it waits for', async () => {
+    app.services.billing.purchaseOutcome.set('pending');
+    await openPaywall();
+
+    await pressButton('Start free trial');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/waiting for payment or approval/);
+  });
+
   test('that is pending gives access when the store completes it', async () => {
     app.services.billing.purchaseOutcome.set('pending');
     await openPaywall();
     await pressButton('Start free trial');
-    expect(screen.getByRole('alert')).toHaveTextContent(/waiting for payment or approval/);
 
     await runAndSettle(() => app.services.billing.entitlement.set(buildStoreEntitlement('active')));
 

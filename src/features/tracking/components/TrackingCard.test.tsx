@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '@/app/App';
+import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { MS_PER_MINUTE } from '@/units/time';
 import { createFakeLocation } from '@dev/fakes/fake-location';
 import { listStoredDrives } from '@tests/support/drive-records';
@@ -103,8 +104,9 @@ describe('status', () => {
     expect(screen.getByText('Tracking is on')).toBeVisible();
   });
 
-  test('renders nothing again for a batch that changes nothing visible', async () => {
+  test('does not re-render for a batch that changes nothing visible', async () => {
     const app = await startRuntime();
+    app.store.dispatch(completeOnboarding());
     const onRender = jest.fn();
     render(
       <Profiler id="app" onRender={onRender}>
@@ -117,6 +119,7 @@ describe('status', () => {
 
     await sendFixesAndSettle(app, createCar().park(0.5));
 
+    expect(screen.getByText('Waiting for you to drive')).toBeVisible();
     expect(onRender).not.toHaveBeenCalled();
   });
 });

@@ -14,7 +14,8 @@ test('no prompt appears until the driver taps', async () => {
 
   await resumeApp();
 
-  expect([location.prompts, notifications.permission.get().isGranted]).toEqual([[], false]);
+  expect(location.prompts).toEqual([]);
+  expect(notifications.permission.get().isGranted).toBe(false);
 });
 
 test.each([

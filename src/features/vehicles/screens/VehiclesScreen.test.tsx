@@ -115,6 +115,7 @@ test('restores an archived vehicle', async () => {
 
   await pressButton('Restore vehicle');
 
+  expect(screen.getByRole('button', { name: 'Make default' })).toBeVisible();
   expect(screen.queryByText('Archived')).toBeNull();
 });
 
