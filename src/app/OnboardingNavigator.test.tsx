@@ -84,14 +84,14 @@ test('a double tap does not skip the next step', async () => {
 
 test('a double tap asks for a permission once', async () => {
   const { services } = await launchAtStep(4);
-  const request = jest
+  const requestPermission = jest
     .spyOn(services.notifications, 'requestPermission')
     .mockReturnValue(new Promise(() => {}));
 
   await pressButton('Allow notifications');
   await pressButton('Allow notifications');
 
-  expect(request).toHaveBeenCalledTimes(1);
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('starts in the chosen mode', async () => {

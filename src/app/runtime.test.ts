@@ -16,9 +16,9 @@ test('stores a changed setting without waiting for a timer', async () => {
   const { store, services } = await startRuntime();
   store.dispatch(updatePreferences({ language: 'tr' }));
 
-  const restarted = await startRuntime(services);
+  const restartedApp = await startRuntime(services);
 
-  expect(selectLanguage(restarted.store.getState())).toBe('tr');
+  expect(selectLanguage(restartedApp.store.getState())).toBe('tr');
 });
 
 test.each([

@@ -14,7 +14,7 @@ function flattenTranslations(node, prefix = '') {
   );
 }
 
-function listPlaceholders(translations) {
+function getPlaceholdersByKey(translations) {
   return Object.fromEntries(
     flattenTranslations(translations).map(([key, text]) => [
       key,
@@ -38,7 +38,7 @@ test.each([
   ['Spanish', es],
   ['Turkish', tr],
 ])('%s has the same keys and placeholders as English', (_language, translations) => {
-  expect(listPlaceholders(translations)).toEqual(listPlaceholders(en));
+  expect(getPlaceholdersByKey(translations)).toEqual(getPlaceholdersByKey(en));
 });
 
 test('every key is used', () => {

@@ -50,7 +50,7 @@ describe('a GPS batch in flight', () => {
   test.each([1, 2])('writes nothing after %d restarts during onboarding', async (restartCount) => {
     let app = await startRuntime();
     await app.store.dispatch(deleteAllData());
-    for (let count = 0; count < restartCount; count += 1) app = await startRuntime(app.services);
+    for (let index = 0; index < restartCount; index += 1) app = await startRuntime(app.services);
     const tables = dumpDatabase(app);
 
     await sendFixes(app, createDriveFixes());
@@ -73,12 +73,12 @@ test('tracking resumes when onboarding ends after a restart', async () => {
 test.each([
   ['succeeds', () => '418 Tindle Rd'],
   ['fails', () => Promise.reject(new TypeError('Network request failed'))],
-])('an address lookup in flight that %s writes nothing', async (_outcome, respond) => {
+])('an address lookup in flight that %s writes nothing', async (_outcome, getResponse) => {
   const app = await startRuntime();
   storeDrive(app, { startLat: 30.3, startLon: -97.7 });
   const reverse = jest
     .spyOn(app.services.geocoder!, 'reverse')
-    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)).then(respond));
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)).then(getResponse));
   void app.store.dispatch(resolvePendingAddresses());
   await app.store.dispatch(deleteAllData());
   const tables = dumpDatabase(app);
@@ -118,7 +118,7 @@ test('a PDF in flight leaves no file and opens no share sheet', async () => {
   expect(app.services.sharing.sharedFiles).toEqual([]);
 });
 
-test('a subscriber gets premium back', async () => {
+test('a subscriber’s entitlement is restored from the store', async () => {
   const app = await startRuntime();
   setPremiumStatus(app, 'active');
   await deleteThroughSettings(await renderApp(app));

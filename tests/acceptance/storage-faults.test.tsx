@@ -28,7 +28,7 @@ const STORAGE_KEY = 'persist:state';
 const SAVE_FAILED_MESSAGE = 'Couldn’t save. Free up some storage and try again.';
 
 /** A phone on which the driver has finished onboarding and earned $80 today. */
-async function startUsedRuntime() {
+async function startRuntimeWithEarning() {
   const app = await startRuntime();
   app.store.dispatch(completeOnboarding());
   storeEarning(app.services.database, { amountCents: 8000 });
@@ -81,9 +81,9 @@ describe('a full disk', () => {
   });
 
   test('is reported when a restore does not fit, and the records stay', async () => {
-    const source = await startRuntime();
-    storeEarning(source.services.database, { note: 'x'.repeat(1_000_000) });
-    const app = await pickBackup(await exportBackupText(source), await startUsedRuntime());
+    const sourceApp = await startRuntime();
+    storeEarning(sourceApp.services.database, { note: 'x'.repeat(1_000_000) });
+    const app = await pickBackup(await exportBackupText(sourceApp), await startRuntimeWithEarning());
     const records = readRecords(app.services.database);
     limitDatabaseSize(app.services.database);
 
@@ -96,7 +96,7 @@ describe('a full disk', () => {
 
 describe('a failed read of the stored state', () => {
   async function launchWithFailedRead() {
-    const { services } = await startUsedRuntime();
+    const { services } = await startRuntimeWithEarning();
     jest.spyOn(services.stateStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
     await launchProcess(services);
   }
@@ -118,7 +118,7 @@ describe('a failed read of the stored state', () => {
 
 describe('invalid stored state', () => {
   async function launchWithStoredText(editText: (text: string) => string) {
-    const { services, store } = await startUsedRuntime();
+    const { services, store } = await startRuntimeWithEarning();
     store.dispatch(updateCriteria({ minPerHourCents: 2500 }));
     await services.stateStorage.setItem(
       STORAGE_KEY,
@@ -189,7 +189,7 @@ describe('a failed migration', () => {
 
 describe('data from a newer version', () => {
   test('asks for an update and leaves the database as it is', async () => {
-    const { services } = await startUsedRuntime();
+    const { services } = await startRuntimeWithEarning();
     const { database } = services;
     database.execSync('PRAGMA user_version = 99');
     const records = readRecords(database);
@@ -212,14 +212,14 @@ describe('data from a newer version', () => {
 
 describe('process death during a restore', () => {
   async function createSpanishBackup() {
-    const source = await startRuntime();
-    source.store.dispatch(updatePreferences({ language: 'es' }));
-    storeEarning(source.services.database, { amountCents: 1500 });
-    return exportParsedBackup(source);
+    const sourceApp = await startRuntime();
+    sourceApp.store.dispatch(updatePreferences({ language: 'es' }));
+    storeEarning(sourceApp.services.database, { amountCents: 1500 });
+    return exportParsedBackup(sourceApp);
   }
 
   test('before the commit leaves the earlier records and settings', async () => {
-    const { store, services } = await startUsedRuntime();
+    const { store, services } = await startRuntimeWithEarning();
     // SQLite rolls an unfinished transaction back, so aborting its last statement leaves the same file.
     services.database.execSync(
       "CREATE TRIGGER abortRestore BEFORE INSERT ON stagedSettings BEGIN SELECT RAISE(ABORT, 'killed'); END",
@@ -232,10 +232,10 @@ describe('process death during a restore', () => {
   });
 
   test("after the commit gives the backup's records and settings", async () => {
-    const { store, services } = await startUsedRuntime();
-    const write = jest.spyOn(services.stateStorage, 'setItem').mockResolvedValue(undefined);
+    const { store, services } = await startRuntimeWithEarning();
+    const setItem = jest.spyOn(services.stateStorage, 'setItem').mockResolvedValue(undefined);
     await store.dispatch(restoreBackup(await createSpanishBackup()));
-    write.mockRestore();
+    setItem.mockRestore();
 
     await launchProcess({ ...services });
 

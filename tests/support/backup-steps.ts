@@ -8,8 +8,8 @@ import { startRuntime, type TestRuntime } from './start-runtime';
 /** Starts the app with a few records in every table. */
 export async function startRuntimeWithHistory() {
   const app = await startRuntime();
-  const size = { dayCount: 3, offerCount: 4, driveCount: 3, earningCount: 2, expenseCount: 2 };
-  insertSampleHistory(app.services.database, size, Date.now());
+  const historySize = { dayCount: 3, offerCount: 4, driveCount: 3, earningCount: 2, expenseCount: 2 };
+  insertSampleHistory(app.services.database, historySize, Date.now());
   return app;
 }
 

@@ -58,7 +58,7 @@ test.each([
   ['the end of a recording drive', { status: 'recording', endAtMs: null }],
   ['an endpoint with no coordinates', { endLat: null, endLon: null }],
   ['an endpoint with an address', { endAddress: 'Airport' }],
-])('does not look up %s', async (_title, overrides) => {
+])('does not look up %s', async (_description, overrides) => {
   const { app, reverse } = await startQueue({ ...ONLY_END_PENDING, ...overrides });
 
   await runQueue(app);
@@ -206,7 +206,7 @@ describe('after a failure', () => {
   });
 });
 
-test('starts no lookup that could outlast a background task', async () => {
+test('starts no lookup that could exceed a background task’s time limit', async () => {
   const { app, reverse } = await startQueue();
   reverse.mockImplementation(async () => {
     jest.advanceTimersByTime(5000);

@@ -49,7 +49,7 @@ test('looks up pending endpoints when the app resumes', async () => {
   expect(getEndAddress(app)).toBe('823 Orrin Pkwy, Austin, TX');
 });
 
-test('retries at once on reconnect, whatever the backoff', async () => {
+test('retries immediately on reconnect, regardless of the backoff', async () => {
   const app = await renderApp();
   app.services.geocoder.response.set('server error');
   await addPendingDrive(app);
@@ -62,7 +62,7 @@ test('retries at once on reconnect, whatever the backoff', async () => {
   expect(getEndAddress(app)).toBe('823 Orrin Pkwy, Austin, TX');
 });
 
-test('retries within a minute when coverage returns with no reconnect event', async () => {
+test('retries within a minute when the network recovers with no reconnect event', async () => {
   const app = await renderApp();
   app.services.geocoder.response.set('timeout');
   await addPendingDrive(app);

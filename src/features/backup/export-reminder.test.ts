@@ -17,6 +17,6 @@ test.each([
     { lastExportDate: '2026-12-10' },
   ],
   [false, 'the reminder was dismissed recently', '2026-01-01', { reminderDismissalDate: '2027-01-02' }],
-])('returns %s when %s', (isDue, _condition, firstDate, state) => {
+])('returns %s when %s', (isDue, _description, firstDate, state) => {
   expect(isExportDue({ firstDate, lastDate: '2027-01-10' }, backupStateSchema.parse(state))).toBe(isDue);
 });

@@ -20,15 +20,17 @@ async function createTurkishBackup() {
 }
 
 test('export, delete all and restore gives identical records', () => {
-  const text = fc.option(fc.oneof(fc.string({ unit: 'grapheme' }), fc.constant("'); DROP TABLE drives; --")));
-  const event = fc.record({
-    note: text,
-    startAddress: text,
+  const textArbitrary = fc.option(
+    fc.oneof(fc.string({ unit: 'grapheme' }), fc.constant("'); DROP TABLE drives; --")),
+  );
+  const eventArbitrary = fc.record({
+    note: textArbitrary,
+    startAddress: textArbitrary,
     cents: fc.nat(9_999_999),
     miles: fc.double({ min: 0, max: 1000, noNaN: true }),
   });
   return fc.assert(
-    fc.asyncProperty(fc.array(event, { maxLength: 8 }), async (events) => {
+    fc.asyncProperty(fc.array(eventArbitrary, { maxLength: 8 }), async (events) => {
       const app = await startRuntimeWithHistory();
       const { database } = app.services;
       for (const [index, { note, startAddress, cents, miles }] of events.entries()) {
@@ -72,7 +74,7 @@ describe('restore', () => {
     expect(selectLanguage(store.getState())).toBe('tr');
   });
 
-  test('does not carry consent to offer reading to another phone', async () => {
+  test('does not transfer offer reading consent to another phone', async () => {
     const backup = await exportParsedBackup(await startReaderRuntime());
     const { store } = await startRuntime();
 
@@ -98,13 +100,13 @@ describe('restore', () => {
   test('finishes at the next start if the process dies before the settings are stored', async () => {
     const { store, services } = await startRuntime();
     const backup = await createTurkishBackup();
-    const write = jest.spyOn(services.stateStorage, 'setItem').mockResolvedValue(undefined);
+    const setItem = jest.spyOn(services.stateStorage, 'setItem').mockResolvedValue(undefined);
     await store.dispatch(restoreBackup(backup));
-    write.mockRestore();
+    setItem.mockRestore();
 
-    const restarted = await startRuntime(services);
+    const restartedApp = await startRuntime(services);
 
-    expect(selectLanguage(restarted.store.getState())).toBe('tr');
+    expect(selectLanguage(restartedApp.store.getState())).toBe('tr');
   });
 
   test('does not undo a later change of settings at the next start', async () => {
@@ -112,9 +114,9 @@ describe('restore', () => {
     await store.dispatch(restoreBackup(await createTurkishBackup()));
     store.dispatch(updatePreferences({ language: 'es' }));
 
-    const restarted = await startRuntime(services);
+    const restartedApp = await startRuntime(services);
 
-    expect(selectLanguage(restarted.store.getState())).toBe('es');
+    expect(selectLanguage(restartedApp.store.getState())).toBe('es');
   });
 });
 

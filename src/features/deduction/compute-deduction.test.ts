@@ -34,12 +34,15 @@ test('is zero with no miles', () => {
 });
 
 test('equals exact integer arithmetic, with half cents rounded up', () => {
-  const property = fc.property(fc.array(fc.integer({ min: 0, max: 10_000 }), { maxLength: 50 }), (tenths) => {
-    const entries = tenths.map((count) => buildEntry('2027-01-10', count / 10));
-    const totalTenths = tenths.reduce((total, count) => total + count, 0);
+  const property = fc.property(
+    fc.array(fc.integer({ min: 0, max: 10_000 }), { maxLength: 50 }),
+    (distancesInTenths) => {
+      const entries = distancesInTenths.map((tenthsOfMile) => buildEntry('2027-01-10', tenthsOfMile / 10));
+      const totalTenths = distancesInTenths.reduce((total, tenthsOfMile) => total + tenthsOfMile, 0);
 
-    expect(computeDeduction(entries, {}).totalCents).toBe(Math.floor((totalTenths * 725 + 50) / 100));
-  });
+      expect(computeDeduction(entries, {}).totalCents).toBe(Math.floor((totalTenths * 725 + 50) / 100));
+    },
+  );
 
   fc.assert(property, { seed: 1, numRuns: 500 });
 });

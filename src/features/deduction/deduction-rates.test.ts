@@ -21,7 +21,7 @@ test('a saved rate replaces all of its year’s IRS rates', () => {
   expect(getCentsPerMile('2026-08-01', { 2026: buildRates('2026-01-01') })).toBe(70);
 });
 
-test('a saved rate does not carry into the next year', () => {
+test('a saved rate does not apply to the next year', () => {
   expect(getCentsPerMile('2028-01-01', { 2027: buildRates('2027-01-01') })).toBe(72.5);
 });
 

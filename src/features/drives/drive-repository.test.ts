@@ -18,7 +18,7 @@ async function startWithTwoDrives() {
   return { app, database: app.services.database, reading, first, second };
 }
 
-test('leaves the odometer empty for a vehicle with no reading', async () => {
+test('leaves the odometer null for a vehicle with no reading', async () => {
   const app = await startRuntime();
 
   storeDrive(app);
@@ -46,7 +46,7 @@ test('continues from a manual reading between two drives', async () => {
   ]);
 });
 
-test('empties the odometer when the only reading is deleted', async () => {
+test('sets the odometer to null when the only reading is deleted', async () => {
   const { app, database, reading } = await startWithTwoDrives();
 
   deleteOdometerReading(database, reading.id);
@@ -57,7 +57,7 @@ test('empties the odometer when the only reading is deleted', async () => {
   ]);
 });
 
-test('moves later drives up after a backdated drive', async () => {
+test('raises the odometer of later drives after a backdated drive', async () => {
   const { app } = await startWithTwoDrives();
 
   storeDrive(app, { startAtMs: getJanuaryMs(2), distanceMiles: 2.5 });
@@ -69,7 +69,7 @@ test('moves later drives up after a backdated drive', async () => {
   ]);
 });
 
-test('closes the gap after a deleted drive', async () => {
+test('recalculates the odometer of later drives after a deletion', async () => {
   const { app, database, first } = await startWithTwoDrives();
 
   deleteDrive(database, first.id);

@@ -24,7 +24,7 @@ test.each([
   ['a lower start', { odoStart: 990 }, { miles: 990, previousMiles: 1000.04 }],
   ['a lower end', { odoEnd: 995 }, { miles: 995, previousMiles: 1000.04 }],
   ['the rounded value that is shown', { odoStart: 1000 }, null],
-])('checks %s against the reading before it', async (_case, changes, expected) => {
+])('checks %s against the reading before it', async (_description, changes, expected) => {
   const app = await startRuntime();
   storeReading(app, 1000.04, getJanuaryMs(1));
 

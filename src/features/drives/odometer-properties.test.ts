@@ -13,12 +13,12 @@ const DRIVE_DURATION_MS = 2 * 3_600_000;
 const vehicleId = fc.constantFrom('Car', 'Van');
 // Few distinct times, so that records often share one.
 const timestampMs = fc.integer({ min: 0, max: 9 }).map((hour) => getJanuaryMs(5, hour));
-const distanceMiles = fc.integer({ min: 1, max: 100_000 }).map((count) => count / 997);
+const distanceMiles = fc.integer({ min: 1, max: 100_000 }).map((numerator) => numerator / 997);
 const odometerMiles = fc.integer({ min: 0, max: 5000 }).map((tenths) => tenths / 10);
 const typedMiles = fc.option(odometerMiles, { freq: 2 });
 const index = fc.nat();
 
-const edit = fc.oneof(
+const editArbitrary = fc.oneof(
   {
     weight: 3,
     arbitrary: fc.record({ type: fc.constant('addDrive'), vehicleId, timestampMs, distanceMiles }),
@@ -54,7 +54,8 @@ function applyEdit(app: TestRuntime, edit, newId: string, typedValues: Map<strin
   const [drive, reading] = [listStoredDrives(app), listReadings(app)].map(
     (rows) => rows[edit.index % rows.length],
   );
-  const setTyped = (key, miles) => (miles == null ? typedValues.delete(key) : typedValues.set(key, miles));
+  const setTypedValue = (key, miles) =>
+    miles == null ? typedValues.delete(key) : typedValues.set(key, miles);
 
   if (edit.type === 'addDrive') {
     const changes = { distanceMiles: edit.distanceMiles, endAtMs: edit.timestampMs + DRIVE_DURATION_MS };
@@ -62,7 +63,7 @@ function applyEdit(app: TestRuntime, edit, newId: string, typedValues: Map<strin
   } else if (edit.type === 'changeDrive' && drive) {
     saveDriveChanges(database, drive, edit.changes);
     for (const field of ['odoStart', 'odoEnd']) {
-      if (field in edit.changes) setTyped(`${drive.id} ${field}`, edit.changes[field]);
+      if (field in edit.changes) setTypedValue(`${drive.id} ${field}`, edit.changes[field]);
     }
   } else if (edit.type === 'splitDrive' && drive) {
     saveDriveSplit(database, drive.id, {
@@ -73,36 +74,38 @@ function applyEdit(app: TestRuntime, edit, newId: string, typedValues: Map<strin
       secondCategory: 'trip',
       secondId: newId,
     });
-    setTyped(`${newId} odoEnd`, typedValues.get(`${drive.id} odoEnd`));
-    setTyped(`${drive.id} odoEnd`, null);
+    setTypedValue(`${newId} odoEnd`, typedValues.get(`${drive.id} odoEnd`));
+    setTypedValue(`${drive.id} odoEnd`, null);
   } else if (edit.type === 'deleteDrive' && drive) {
     deleteDrive(database, drive.id);
-    ['odoStart', 'odoEnd'].forEach((field) => setTyped(`${drive.id} ${field}`, null));
+    ['odoStart', 'odoEnd'].forEach((field) => setTypedValue(`${drive.id} ${field}`, null));
   } else if (edit.type === 'addReading') {
     saveReadingChanges(database, createBlankReading(newId, edit.vehicleId, edit.timestampMs), {
       miles: edit.miles,
     });
-    setTyped(`${newId} miles`, edit.miles);
+    setTypedValue(`${newId} miles`, edit.miles);
   } else if (edit.type === 'moveReading' && reading) {
     saveReadingChanges(database, reading, { recordedAtMs: edit.timestampMs });
   } else if (edit.type === 'deleteReading' && reading) {
     deleteOdometerReading(database, reading.id);
-    setTyped(`${reading.id} miles`, null);
+    setTypedValue(`${reading.id} miles`, null);
   }
 }
 
-/** Calls `check` after each edit of each random sequence. */
-async function checkAfterEveryEdit(check: (app: TestRuntime, typedValues: Map<string, number>) => void) {
+/** Calls `assertInvariant` after each edit of each random sequence. */
+async function checkAfterEveryEdit(
+  assertInvariant: (app: TestRuntime, typedValues: Map<string, number>) => void,
+) {
   const app = await startRuntime();
   ['Car', 'Van'].forEach((name) => storeVehicle(app, name));
   const property = fc.property(
-    fc.array(fc.tuple(edit, fc.uuid()), { maxLength: 30, size: 'max' }),
+    fc.array(fc.tuple(editArbitrary, fc.uuid()), { maxLength: 30, size: 'max' }),
     (edits) => {
       app.services.database.execSync('DELETE FROM drives; DELETE FROM odometerReadings');
       const typedValues = new Map<string, number>();
-      edits.forEach(([nextEdit, uuid], editIndex) => {
-        applyEdit(app, nextEdit, `${uuid}-${editIndex}`, typedValues);
-        check(app, typedValues);
+      edits.forEach(([edit, uuid], editIndex) => {
+        applyEdit(app, edit, `${uuid}-${editIndex}`, typedValues);
+        assertInvariant(app, typedValues);
       });
     },
   );

@@ -47,7 +47,7 @@ test.each([
   ['are missing', []],
   ['were pruned partway through the drive', POINTS.slice(1)],
   ['stop before the end of the drive', POINTS.slice(0, -1)],
-])('has no progress when the points %s', (_case, points) => {
+])('has no progress when the points %s', (_description, points) => {
   expect(measureRouteProgress(DRIVE, points, getTimeMs(15))).toBeNull();
 });
 

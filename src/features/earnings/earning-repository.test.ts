@@ -81,7 +81,7 @@ describe('restoreEarnings', () => {
       'has a newer earning',
       (database, offerId) => saveEarning(database, buildEarning({ id: 'newer', offerId })),
     ],
-  ])('restores the earning unlinked if its offer %s', async (_title, changeOffer) => {
+  ])('restores the earning unlinked if its offer %s', async (_description, changeOffer) => {
     const { database, offerId } = await createLinkedEarning();
     const deletion = deleteEarning(database, 'earning');
     changeOffer(database, offerId);

@@ -11,26 +11,26 @@ async function openDatabase() {
 
 test('lists each expense of the month on exactly one page, even with equal times', async () => {
   const database = await openDatabase();
-  const keys = fc.record({
+  const sortKeyArbitrary = fc.record({
     localDate: fc.constantFrom('2026-12-31', '2027-01-01', '2027-01-31', '2027-02-01'),
     spentAtMs: fc.integer({ min: 0, max: 3 }),
   });
 
   fc.assert(
-    fc.property(fc.array(keys, { maxLength: 200, size: 'max' }), (sortKeys) => {
+    fc.property(fc.array(sortKeyArbitrary, { maxLength: 200, size: 'max' }), (sortKeys) => {
       database.execSync('DELETE FROM expenses');
       const expenses = sortKeys.map((sortKey, index) => buildExpense({ ...sortKey, id: `${index}` }));
       expenses.forEach((expense) => saveExpense(database, expense));
 
       let page = getExpensePage(database, JANUARY, null);
-      const listed = [...page.records];
+      const listedExpenses = [...page.records];
       while (page.nextCursor) {
         page = getExpensePage(database, JANUARY, page.nextCursor);
-        listed.push(...page.records);
+        listedExpenses.push(...page.records);
       }
 
-      const expected = expenses.filter(({ localDate }) => localDate.startsWith('2027-01'));
-      expect(listed.map(({ id }) => id).sort()).toEqual(expected.map(({ id }) => id).sort());
+      const expectedExpenses = expenses.filter(({ localDate }) => localDate.startsWith('2027-01'));
+      expect(listedExpenses.map(({ id }) => id).sort()).toEqual(expectedExpenses.map(({ id }) => id).sort());
     }),
     { seed: 1, numRuns: 20 },
   );

@@ -14,7 +14,7 @@ test.each([
   ['incomplete', 'miles are missing', 1200, null, 20],
   ['incomplete', 'minutes are missing', 1200, 8, null],
   ['incomplete', 'the payout is missing', null, 8, 20],
-])('returns %s when %s', (verdict, _condition, payoutCents, miles, minutes) => {
+])('returns %s when %s', (verdict, _description, payoutCents, miles, minutes) => {
   expect(evaluateOffer({ payoutCents, miles, minutes }, DEFAULT_CRITERIA).verdict).toBe(verdict);
 });
 

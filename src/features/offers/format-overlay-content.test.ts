@@ -7,9 +7,9 @@ import { formatDistanceRate } from './format-offer';
 import { formatOverlayContent } from './format-overlay-content';
 import { DEFAULT_CRITERIA } from './offer-settings-slice';
 
-const english = createFormatter('en', 'mi');
+const englishFormatter = createFormatter('en', 'mi');
 
-function formatReading(reading, criteria = {}, formatter = english) {
+function formatReading(reading, criteria = {}, formatter = englishFormatter) {
   return formatOverlayContent(
     createOffer('id', buildReading(reading), { ...DEFAULT_CRITERIA, ...criteria }),
     formatter,

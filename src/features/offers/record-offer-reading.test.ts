@@ -15,7 +15,7 @@ const sendReadingAt = (seconds, values = {}) =>
   sendReading(app, { seenAtMs: Date.now() + seconds * 1000, ...values });
 
 describe('merging', () => {
-  test('logs a card that stays up for 60 s once', async () => {
+  test('logs a card that stays visible for 60 s once', async () => {
     for (let seconds = 0; seconds <= 60; seconds += 1) await sendReadingAt(seconds);
 
     expect(listOffers()).toHaveLength(1);
@@ -49,14 +49,14 @@ describe('merging', () => {
     },
   );
 
-  test('follows a pickup leg that keeps shrinking', async () => {
+  test('merges readings whose pickup distance keeps decreasing', async () => {
     for (const [seconds, miles] of [8, 7.8, 7.6, 7.4].entries())
       await sendReadingAt(seconds, { platform: 'lyft', miles });
 
     expect(listOffers()).toMatchObject([{ miles: 7.4 }]);
   });
 
-  test('keeps two interleaved platforms apart', async () => {
+  test('does not merge interleaved readings of two platforms', async () => {
     for (const [seconds, platform] of ['uber', 'lyft', 'uber', 'lyft'].entries())
       await sendReadingAt(seconds, { platform });
 

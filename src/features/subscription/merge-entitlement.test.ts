@@ -17,7 +17,7 @@ test.each([
   ['active', 'expired'],
   ['suspended', 'expired'],
   ['expired', 'expired'],
-] as const)('an empty answer turns %s into %s', (cachedStatus, expected) => {
+] as const)('an empty response changes %s to %s', (cachedStatus, expected) => {
   const merged = mergeEntitlement(buildEntitlement(cachedStatus, 2000), buildEntitlement('none'), NOW_MS);
 
   expect(merged.status).toBe(expected);
@@ -35,7 +35,7 @@ test('an undated subscription is active from the estimated end', () => {
   expect(merged).toEqual({ status: 'active', expiresAtMs: null, productId: 'premium' });
 });
 
-test('a dated answer replaces a cached trial', () => {
+test('a dated response replaces a cached trial', () => {
   const merged = mergeEntitlement(buildEntitlement('trial', 2000), buildEntitlement('active', 9000), NOW_MS);
 
   expect(merged).toEqual({ status: 'active', expiresAtMs: 9000, productId: 'premium' });

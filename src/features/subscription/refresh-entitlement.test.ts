@@ -54,7 +54,7 @@ test.each(['active', 'earlyAccess'] as const)('%s survives a restart with no net
   expect(getStatus()).toBe(status);
 });
 
-test('early access is off if the flag has never answered', async () => {
+test('early access is off if the flag request has never succeeded', async () => {
   app.services.earlyAccessFlag.response.set('timeout');
 
   await runRefresh();
@@ -114,7 +114,7 @@ test('a subscriber sees the subscription during early access', async () => {
   expect(getStatus()).toBe('active');
 });
 
-test('a slow answer from before a purchase does not undo it', async () => {
+test('a slow response from before a purchase does not undo it', async () => {
   const { billing } = app.services;
   billing.connection.set('slow');
   void runRefresh();

@@ -24,7 +24,7 @@ test('fixes that arrive late, in batches, count by their own timestamps', async 
   expect(listMiles(app)).toEqual([2, 3]);
 });
 
-test('fixes that arrive after the clock has ended their drive continue it', async () => {
+test('fixes that arrive after the timeout has ended their drive continue it', async () => {
   await sendFixes(app, car.drive(2));
   const delayedFixes = [...car.drive(5), ...car.park(6)];
   advanceClockTo(car.getFix().timestampMs);

@@ -13,7 +13,7 @@ beforeEach(async () => {
   car = createCar();
 });
 
-describe('manual drives', () => {
+describe('a manual drive', () => {
   test('ignores the stop delay', async () => {
     await runTask(startManualDrive());
 
@@ -77,7 +77,7 @@ describe('with auto-tracking off', () => {
     expect(app.services.location.updates.get()).not.toBeNull();
   });
 
-  test('stops updates when a manual drive ends by itself', async () => {
+  test('stops updates when a manual drive times out', async () => {
     await runTask(startManualDrive());
 
     await sendFixes(app, [...car.drive(1), ...car.park(121)], 500);

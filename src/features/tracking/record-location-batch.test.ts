@@ -52,15 +52,15 @@ test('gives the same drives for any batch size, with a process death after every
     fc.asyncProperty(
       fc.array(legArbitrary, { maxLength: 4 }),
       fc.integer({ min: 3, max: 40 }),
-      async (legs, size) => {
+      async (legs, batchSize) => {
         const uninterruptedApp = await startApp();
         const car = createCar();
         const fixes = legs.flatMap((leg) => createLegFixes(car, leg));
         await sendFixes(uninterruptedApp, fixes, 10_000);
 
         let app = await startApp();
-        for (const batch of splitIntoBatches(fixes, size)) {
-          await sendFixes(app, batch, size);
+        for (const batch of splitIntoBatches(fixes, batchSize)) {
+          await sendFixes(app, batch, batchSize);
           app = await startRuntime(app.services);
         }
 
@@ -194,7 +194,7 @@ test('does not wait for an address lookup', async () => {
   expect(listMiles(app)).toEqual([1]);
 });
 
-describe('after the clock has ended a drive that delayed fixes continue', () => {
+describe('after the timeout has ended a drive that delayed fixes continue', () => {
   async function timeOutDrive() {
     const app = await startApp();
     const car = createCar();
@@ -214,7 +214,7 @@ describe('after the clock has ended a drive that delayed fixes continue', () => 
     expect(listMiles(app)).toEqual([2.5, 5]);
   });
 
-  test('does not bring back a drive that the driver has deleted', async () => {
+  test('does not re-create a drive that the driver has deleted', async () => {
     const { app, delayedFixes, drive } = await timeOutDrive();
     deleteDrive(app.services.database, drive.id);
 

@@ -18,7 +18,7 @@ let app: TestRuntime;
 let car: ReturnType<typeof createCar>;
 
 const runTask = (task) => app.runtime.runTask(task);
-const listParts = () =>
+const listCategoryMiles = () =>
   listStoredDrives(app).map(({ category, distanceMiles }) => [category, Number(distanceMiles.toFixed(2))]);
 
 beforeEach(async () => {
@@ -70,7 +70,7 @@ describe('modes', () => {
     await runTask(setTrackingMode('personal'));
     await sendFixes(app, [...car.drive(2), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['otherBusiness', 1],
       ['personal', 2],
     ]);
@@ -83,7 +83,7 @@ describe('modes', () => {
     await runTask(setTrackingMode('work'));
     await sendFixes(app, [...car.drive(2), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['personal', 0.25],
       ['otherBusiness', 2],
     ]);
@@ -99,13 +99,13 @@ describe('modes', () => {
 
     await sendFixes(app, [...delayedFixes, ...car.drive(2), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['personal', 5],
       ['otherBusiness', 2],
     ]);
   });
 
-  test('gives a gap the mode that held for most of it', async () => {
+  test('gives a gap the mode that was active for most of it', async () => {
     await runTask(setTrackingMode('personal'));
     await sendFixes(app, car.park(1));
     car.drive(5);
@@ -114,7 +114,7 @@ describe('modes', () => {
 
     await sendFixes(app, [...car.park(1), ...car.drive(2), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['personal', 5],
       ['otherBusiness', 2],
     ]);
@@ -134,12 +134,12 @@ describe('modes', () => {
 });
 
 describe('categories', () => {
-  test('holds the category across stops', async () => {
+  test('keeps the category across stops', async () => {
     await runTask(setWorkCategory('pickup'));
 
     await sendFixes(app, [...car.drive(1), ...car.park(6), ...car.drive(2), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['pickup', 1],
       ['pickup', 2],
     ]);
@@ -161,7 +161,7 @@ describe('categories', () => {
     await runTask(setWorkCategory('trip'));
     await sendFixes(app, car.park(6));
 
-    expect(listParts()).toEqual([['otherBusiness', 1]]);
+    expect(listCategoryMiles()).toEqual([['otherBusiness', 1]]);
   });
 
   test('splits once for a notification tap that is reported twice', async () => {
@@ -172,7 +172,7 @@ describe('categories', () => {
     await runTask(handleNotificationAction('trip'));
     await sendFixes(app, [...car.drive(1), ...car.park(6)]);
 
-    expect(listParts()).toEqual([
+    expect(listCategoryMiles()).toEqual([
       ['otherBusiness', 1],
       ['trip', 2],
     ]);
@@ -212,7 +212,7 @@ describe('categories', () => {
 });
 
 describe('stopAllTracking', () => {
-  test('finishes the active drive and stops the device', async () => {
+  test('finishes the active drive and stops location updates and the notification', async () => {
     await sendFixes(app, car.drive(1));
 
     await runTask(stopAllTracking());
@@ -222,7 +222,7 @@ describe('stopAllTracking', () => {
     expect(app.services.notifications.ongoing.get()).toBeNull();
   });
 
-  test('lets no batch write until tracking is resumed', async () => {
+  test('blocks batch writes until tracking is resumed', async () => {
     await runTask(stopAllTracking());
     const runSync = jest.spyOn(app.services.database, 'runSync');
 

@@ -7,7 +7,7 @@ import { getDefaultVehicle } from './vehicle-repository';
 function listWholeLog({ services: { database } }: TestRuntime, includesDrives = true) {
   const filter = { vehicleId: getDefaultVehicle(database).id, includesDrives };
   const entries: LogEntry[] = [];
-  for (let count = 0; entries.length === count; count += LOG_PAGE_SIZE) {
+  for (let offset = 0; entries.length === offset; offset += LOG_PAGE_SIZE) {
     entries.push(...getLogPage(database, filter, entries.at(-1) ?? null));
   }
   return entries;

@@ -34,7 +34,7 @@ test.each([
   ['a drive', (app) => storeDrive(app, { vehicleId: 'Van' })],
   ['an expense', (app) => storeExpense(app.services.database, { vehicleId: 'Van' })],
   ['a reading', (app) => storeReading(app, 1000, Date.now(), 'Van')],
-])('archives a vehicle with %s', async (_case, storeRecord) => {
+])('archives a vehicle with %s', async (_description, storeRecord) => {
   const { app, database } = await startWithVan();
   storeRecord(app);
 
@@ -78,7 +78,7 @@ test('keeps exactly one default vehicle', async () => {
 });
 
 describe('setUpFirstVehicle', () => {
-  function setUpVehicle({ store }: TestRuntime, odometerMiles: number | null) {
+  function setUpFirstVehicle({ store }: TestRuntime, odometerMiles: number | null) {
     return store
       .dispatch(vehicleApi.endpoints.setUpFirstVehicle.initiate({ name: 'Prius', odometerMiles }))
       .unwrap();
@@ -87,7 +87,7 @@ describe('setUpFirstVehicle', () => {
   test('renames the default vehicle', async () => {
     const app = await startRuntime();
 
-    await setUpVehicle(app, null);
+    await setUpFirstVehicle(app, null);
 
     expect(listVehicles(app.services.database)).toMatchObject([{ name: 'Prius', isDefault: true }]);
   });
@@ -95,7 +95,7 @@ describe('setUpFirstVehicle', () => {
   test('gives odometer values to later drives', async () => {
     const app = await startRuntime();
 
-    await setUpVehicle(app, 45_210);
+    await setUpFirstVehicle(app, 45_210);
     storeDrive(app, { startAtMs: getJanuaryMs(10, 12) });
 
     expect(listOdometerRanges(app)).toEqual([[45_210, 45_220]]);
@@ -107,8 +107,8 @@ describe('setUpFirstVehicle', () => {
   ])('replaces its first reading when repeated with %s', async (miles, expected) => {
     const app = await startRuntime();
 
-    await setUpVehicle(app, 45_210);
-    await setUpVehicle(app, miles);
+    await setUpFirstVehicle(app, 45_210);
+    await setUpFirstVehicle(app, miles);
 
     expect(app.services.database.getAllSync('SELECT miles FROM odometerReadings', [])).toEqual(expected);
   });

@@ -5,7 +5,7 @@ import { answerDialog, openTab, pressButton, renderApp } from '@tests/support/re
 import { startReaderRuntime } from '@tests/support/start-runtime';
 import { readRecords } from '../backup-repository';
 
-test('shows what a backup holds before restoring it', async () => {
+test('shows a backup’s record counts before restoring it', async () => {
   const { services } = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
 
   expect(services.dialogs.openDialog.get()?.message).toContain(
@@ -16,7 +16,7 @@ test('shows what a backup holds before restoring it', async () => {
 test.each([
   [true, 3],
   [false, 0],
-])('answering %s to the question leaves %d drives', async (isConfirmed, driveCount) => {
+])('answering %s to the confirmation leaves %d drives', async (isConfirmed, driveCount) => {
   const app = await pickBackup(await exportBackupText(await startRuntimeWithHistory()));
 
   await answerDialog(app, isConfirmed);
@@ -48,8 +48,8 @@ test('the reminder leads to an export', async () => {
 test.each(['Drives', 'Offers', 'Expenses', 'Profit', 'Dashboard'])(
   'the %s tab opens after restoring values that are valid but implausible',
   async (tab) => {
-    const source = await startRuntimeWithHistory();
-    source.services.database.execSync(`
+    const sourceApp = await startRuntimeWithHistory();
+    sourceApp.services.database.execSync(`
     UPDATE vehicles SET name = '', year = -1;
     UPDATE drives SET startLat = 500, startLon = NULL, startAddress = NULL, endAtMs = 0, distanceMiles = 1e12;
     UPDATE drives SET localDate = '9999-12-31', endAtMs = NULL WHERE rowid = 1;
@@ -57,7 +57,7 @@ test.each(['Drives', 'Offers', 'Expenses', 'Profit', 'Dashboard'])(
     UPDATE expenses SET amountCents = 1e12, spentAtMs = 2e14;
     UPDATE earnings SET localDate = '0001-01-01';
   `);
-    const app = await pickBackup(await exportBackupText(source));
+    const app = await pickBackup(await exportBackupText(sourceApp));
     await answerDialog(app, true);
     screen.unmount();
     await renderApp(app);

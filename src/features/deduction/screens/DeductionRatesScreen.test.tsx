@@ -106,7 +106,7 @@ test.each(['2026-01-01', '2027-07-01'])('rejects %s as the date of a change in 2
   expect(screen.getByRole('alert')).toHaveTextContent('Pick a day in 2026 after January 1.');
 });
 
-test('goes back to the IRS rate', async () => {
+test('resets a year to the IRS rate', async () => {
   await openRates();
   await saveRate('2025', '0.5');
 
@@ -116,7 +116,7 @@ test('goes back to the IRS rate', async () => {
   expect(screen.getByRole('button', { name: /^2025/ })).toHaveTextContent(/\$0\.70IRS rate/);
 });
 
-test('going back to the IRS rate can be undone', async () => {
+test('a reset to the IRS rate can be undone', async () => {
   await openRates();
   await saveRate('2025', '0.5');
   await pressButton(/^2025/);

@@ -77,7 +77,7 @@ test('links an earning without marking the drive as edited', async () => {
 test.each([
   ['a looked-up address', { ...ROUTE, startAddress: '18 Ansel Ct' }, 1],
   ['an address typed for a manual drive', { startAddress: '18 Ansel Ct' }, 0],
-])('credits OpenStreetMap only where due: %s', async (_case, drive, expectedCount) => {
+])('credits OpenStreetMap only for a lookup: %s', async (_description, drive, expectedCount) => {
   await openDetail(drive);
 
   expect(screen.queryAllByText('© OpenStreetMap contributors')).toHaveLength(expectedCount);
@@ -128,7 +128,7 @@ describe('splitting', () => {
     ]);
   });
 
-  test('leaves the second part a route of its own', async () => {
+  test('assigns the later track points to the second part', async () => {
     const app = await openSplit(storePoints);
     await pickDateTime('Split at: time', '09:04');
     await pressButton('Save as two drives');

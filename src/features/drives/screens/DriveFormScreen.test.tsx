@@ -226,7 +226,7 @@ describe('an edit', () => {
 });
 
 describe('saving on a full disk', () => {
-  async function failToSave() {
+  async function saveOnFullDisk() {
     const app = await openEditForm();
     await typeText('Distance', '12');
     const freeDiskSpace = simulateFullDisk(app);
@@ -235,19 +235,19 @@ describe('saving on a full disk', () => {
   }
 
   test('asks the driver to free storage', async () => {
-    await failToSave();
+    await saveOnFullDisk();
 
     expect(screen.getByText(/Free up some storage/)).toBeVisible();
   });
 
   test('leaves the drive and its odometer values unchanged', async () => {
-    const { app } = await failToSave();
+    const { app } = await saveOnFullDisk();
 
     expect(listStoredDrives(app)).toMatchObject([{ distanceMiles: 10, odoEnd: 1010, status: 'finished' }]);
   });
 
   test('keeps the typed values for a second attempt', async () => {
-    const { app, freeDiskSpace } = await failToSave();
+    const { app, freeDiskSpace } = await saveOnFullDisk();
     freeDiskSpace();
 
     await pressButton('Save');

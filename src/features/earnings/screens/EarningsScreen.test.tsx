@@ -53,7 +53,7 @@ describe('the list', () => {
     ['the month’s total', '$46.00'],
     ['the month’s tips', 'Includes $7.00 in tips'],
     ['a day’s total', '$34.00'],
-  ])('shows %s', async (_title, text) => {
+  ])('shows %s', async (_description, text) => {
     await renderEarnings();
 
     expect(screen.getByText(text)).toBeVisible();
@@ -165,15 +165,15 @@ describe('the form', () => {
 
   test('keeps the date of an earning from another time zone when only its tips change', async () => {
     setTimeZone('Europe/Istanbul');
-    const stored = { localDate: '2027-01-10', earnedAtMs: new Date(2027, 0, 10, 1).getTime() };
+    const storedFields = { localDate: '2027-01-10', earnedAtMs: new Date(2027, 0, 10, 1).getTime() };
     setTimeZone('America/Los_Angeles');
-    const app = await renderEarnings([stored]);
+    const app = await renderEarnings([storedFields]);
     await pressButton(/Lyft/);
 
     await typeText('Tips', '6');
     await pressButton('Save earnings');
 
-    expect(listStoredEarnings(app)).toEqual([buildEarning({ ...stored, tipsCents: 600 })]);
+    expect(listStoredEarnings(app)).toEqual([buildEarning({ ...storedFields, tipsCents: 600 })]);
   });
 
   test('links to the current month after adding from an earlier one', async () => {

@@ -117,14 +117,14 @@ test('keeps the input after a failed save', async () => {
 
 test('keeps the date of an expense from another time zone when only its amount changes', async () => {
   setTimeZone('Europe/Istanbul');
-  const stored = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 10, 1).getTime() };
+  const storedFields = { localDate: '2027-01-10', spentAtMs: new Date(2027, 0, 10, 1).getTime() };
   setTimeZone('America/Los_Angeles');
-  const app = await renderForm(stored);
+  const app = await renderForm(storedFields);
 
   await typeText('Amount', '41');
   await pressButton('Save expense');
 
-  expect(listStoredExpenses(app)).toEqual([buildExpense({ ...stored, amountCents: 4100 })]);
+  expect(listStoredExpenses(app)).toEqual([buildExpense({ ...storedFields, amountCents: 4100 })]);
 });
 
 describe('an expense that is saved outside the visible month', () => {

@@ -83,7 +83,7 @@ test("hides the previous filter's offers when the next filter cannot be read", a
   expect(screen.queryByText('$12.00 · DoorDash')).toBeNull();
 });
 
-test('counts the last read from the latest sighting of a card that stays up', async () => {
+test('counts the last read from the latest reading of a card that stays visible', async () => {
   const app = await renderOneOffer();
 
   for (let index = 0; index < 8; index++) {

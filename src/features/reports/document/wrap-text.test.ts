@@ -10,7 +10,7 @@ test.each([
   ['replaces a tab', '1\t2', ['1 2']],
   ['keeps a combining mark with its letter', '123456s\u0327', ['123456', 's\u0327']],
   ['keeps a joined emoji whole', '123👩‍🔧', ['123', '👩‍🔧']],
-])('%s', (_title, text, expectedLines) => {
+])('%s', (_description, text, expectedLines) => {
   expect(wrapText(text, 5)).toEqual(expectedLines);
 });
 

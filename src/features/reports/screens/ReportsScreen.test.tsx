@@ -17,7 +17,7 @@ import { storeDrives, storeMidnightReading, storeVehicleFields } from '@tests/su
 import { getSharedPdf, openReports } from '@tests/support/report-steps';
 import { setPremiumStatus, startRuntime } from '@tests/support/start-runtime';
 
-async function openWithDrives(drives: Partial<Drive>[], renderDurationMs = 0) {
+async function openReportsWithDrives(drives: Partial<Drive>[], renderDurationMs = 0) {
   const app = await startRuntime({ pdf: createFakePdf(renderDurationMs) });
   setPremiumStatus(app, 'active');
   storeVehicleFields(app, { id: 'van', name: 'Van', isArchived: true });
@@ -33,14 +33,14 @@ function getGenerateButton() {
 
 describe('the preview', () => {
   test('disables generating when no drive matches', async () => {
-    await openWithDrives([]);
+    await openReportsWithDrives([]);
 
     expect(screen.getByText('No drives to report')).toBeOnTheScreen();
     expect(getGenerateButton()).toBeDisabled();
   });
 
   test('follows the preset', async () => {
-    await openWithDrives([{}, { localDate: '2026-12-05', distanceMiles: 100 }]);
+    await openReportsWithDrives([{}, { localDate: '2026-12-05', distanceMiles: 100 }]);
 
     await selectRadio('Last month');
 
@@ -48,7 +48,7 @@ describe('the preview', () => {
   });
 
   test('follows the vehicle, which can be archived', async () => {
-    await openWithDrives([{}, { vehicleId: 'van', distanceMiles: 4 }]);
+    await openReportsWithDrives([{}, { vehicleId: 'van', distanceMiles: 4 }]);
 
     await pickOption('Vehicle', 'Van');
 
@@ -56,7 +56,7 @@ describe('the preview', () => {
   });
 
   test('adds personal miles without deducting them', async () => {
-    await openWithDrives([{}, { category: 'personal', distanceMiles: 4 }]);
+    await openReportsWithDrives([{}, { category: 'personal', distanceMiles: 4 }]);
 
     await setSwitch('Include personal miles', true);
 
@@ -65,20 +65,20 @@ describe('the preview', () => {
   });
 
   test('says that a recording drive is not counted yet', async () => {
-    await openWithDrives([{}, { status: 'recording', endAtMs: null }]);
+    await openReportsWithDrives([{}, { status: 'recording', endAtMs: null }]);
 
     expect(screen.getByText('10.00 work miles · 1 drive')).toBeOnTheScreen();
     expect(screen.getByText('The drive being recorded is added when it ends.')).toBeOnTheScreen();
   });
 
   test('asks to confirm a default rate that the range uses', async () => {
-    await openWithDrives([{}, { localDate: '2026-12-05' }]);
+    await openReportsWithDrives([{}, { localDate: '2026-12-05' }]);
 
     expect(screen.getByRole('button', { name: /2027 rate/ })).toBeOnTheScreen();
   });
 
   test('does not ask to confirm a default rate outside the range', async () => {
-    await openWithDrives([{}, { localDate: '2026-12-05' }]);
+    await openReportsWithDrives([{}, { localDate: '2026-12-05' }]);
 
     await selectRadio('Last year');
 
@@ -86,7 +86,7 @@ describe('the preview', () => {
   });
 
   test('offers a retry when the totals fail to load', async () => {
-    const app = await openWithDrives([{ localDate: '2026-12-05' }]);
+    const app = await openReportsWithDrives([{ localDate: '2026-12-05' }]);
     failNextDatabaseCall(app, 'getAllSync');
     await selectRadio('Last year');
 
@@ -98,7 +98,7 @@ describe('the preview', () => {
 
 describe('custom dates', () => {
   test('select the drives between them', async () => {
-    await openWithDrives([{ localDate: '2027-01-04' }, {}, { localDate: '2027-01-06' }]);
+    await openReportsWithDrives([{ localDate: '2027-01-04' }, {}, { localDate: '2027-01-06' }]);
     await selectRadio('Pick dates');
 
     await pickDateTime('From: date', '2027-01-05');
@@ -108,7 +108,7 @@ describe('custom dates', () => {
   });
 
   test('start as the dates of the previous preset', async () => {
-    await openWithDrives([{ localDate: '2026-12-05' }]);
+    await openReportsWithDrives([{ localDate: '2026-12-05' }]);
     await selectRadio('Last month');
 
     await selectRadio('Pick dates');
@@ -120,7 +120,7 @@ describe('custom dates', () => {
     ['From: date', '2027-01-02', 'Pick the start date or a later one.'],
     ['To: date', '2027-01-11', 'Pick today or an earlier date.'],
   ])('reject "%s" of %s for last month', async (label, date, message) => {
-    await openWithDrives([{ localDate: '2026-12-05' }]);
+    await openReportsWithDrives([{ localDate: '2026-12-05' }]);
     await selectRadio('Last month');
     await selectRadio('Pick dates');
 
@@ -136,7 +136,7 @@ describe('incomplete drives', () => {
     ['1 drive is missing an address.', '2 Oak St'],
     ['1 drive is missing an odometer reading.', '3 Ash St'],
   ])('"%s" links to that drive', async (message, expectedAddress) => {
-    await openWithDrives([
+    await openReportsWithDrives([
       { startAddress: '1 Elm St' },
       { startAddress: '2 Oak St', endAddress: null },
       { startAddress: '3 Ash St', vehicleId: 'van' },
@@ -148,7 +148,7 @@ describe('incomplete drives', () => {
   });
 
   test('leave the list when they are completed', async () => {
-    const app = await openWithDrives([{ endAddress: null }]);
+    const app = await openReportsWithDrives([{ endAddress: null }]);
     await pressButton(/missing an address/);
 
     storeDrives(app, [{}]);
@@ -160,7 +160,7 @@ describe('incomplete drives', () => {
 
 describe('generating', () => {
   test('shows the progress', async () => {
-    await openWithDrives([{}], 5000);
+    await openReportsWithDrives([{}], 5000);
 
     await pressButton('Generate PDF');
 
@@ -169,7 +169,7 @@ describe('generating', () => {
   });
 
   test('shares once on a double tap', async () => {
-    const { services } = await openWithDrives([{}]);
+    const { services } = await openReportsWithDrives([{}]);
 
     await doubleTapButton('Generate PDF');
 
@@ -177,7 +177,7 @@ describe('generating', () => {
   });
 
   test('keeps no file and opens no share sheet after the driver leaves the screen', async () => {
-    const { services } = await openWithDrives([{ endAddress: null }], 5000);
+    const { services } = await openReportsWithDrives([{ endAddress: null }], 5000);
     await pressButton('Generate PDF');
 
     await pressButton(/missing an address/);
@@ -188,7 +188,7 @@ describe('generating', () => {
   });
 
   test('reports a print failure', async () => {
-    const { services } = await openWithDrives([{}]);
+    const { services } = await openReportsWithDrives([{}]);
     jest.spyOn(services.pdf, 'printToFile').mockRejectedValueOnce(new Error('No space left on device'));
 
     await pressButton('Generate PDF');
@@ -198,7 +198,7 @@ describe('generating', () => {
   });
 
   test('reports a print timeout after three minutes', async () => {
-    await openWithDrives([{}], 600_000);
+    await openReportsWithDrives([{}], 600_000);
     await pressButton('Generate PDF');
 
     await advanceTime(180_000);
@@ -207,7 +207,7 @@ describe('generating', () => {
   });
 
   test('uses miles when the display unit is kilometers', async () => {
-    const app = await openWithDrives([{}]);
+    const app = await openReportsWithDrives([{}]);
     await pressButton('Generate PDF');
     const { html } = getSharedPdf(app);
 
@@ -222,7 +222,7 @@ describe('generating', () => {
     [false, 'Sayfa 1 / 2'],
     [true, 'Page 1 of 2'],
   ])('in Turkish with the English switch %s prints "%s"', async (isEnglish, expectedText) => {
-    const app = await openWithDrives([{}]);
+    const app = await openReportsWithDrives([{}]);
     await setPreferences(app, { language: 'tr' });
     await setSwitch('PDF İngilizce olsun', isEnglish);
 

@@ -29,7 +29,7 @@ describe('the offer', () => {
     expect(screen.getByText(/^Free for 7 days, then \$4\.99 per month\. Renews automatically/)).toBeVisible();
   });
 
-  test('promises no trial to an ineligible account', async () => {
+  test('mentions no trial to an ineligible account', async () => {
     app.services.billing.trialOffer.set('none');
 
     await openPaywall();
@@ -53,7 +53,7 @@ describe('the offer', () => {
     expect(screen.getByText(/Uber may hide its offers/)).toBeVisible();
   });
 
-  test('promises no overlay on iOS', async () => {
+  test('mentions no overlay on iOS', async () => {
     app = await startRuntime({ offerReader: null });
 
     await openPaywall();
@@ -62,7 +62,7 @@ describe('the offer', () => {
     expect(screen.queryByText(/overlay|Uber/i)).toBeNull();
   });
 
-  test('sells nothing until a slow store sends the price', async () => {
+  test('has no purchase button until a slow store sends the price', async () => {
     app.services.billing.connection.set('slow');
 
     await openPaywall();

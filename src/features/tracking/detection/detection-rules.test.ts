@@ -32,7 +32,7 @@ describe('starting', () => {
     expect(listMiles(app)).toEqual([0.6]);
   });
 
-  test('forgets unconfirmed movement after the stop delay', async () => {
+  test('discards unconfirmed movement after the stop delay', async () => {
     await sendFixes(app, [...car.drive(0.3), ...car.park(6), ...car.drive(0.3), ...car.park(6)]);
 
     expect(listMiles(app)).toEqual([]);
@@ -179,7 +179,7 @@ describe('filtering', () => {
     expect(listMiles(app)).toEqual([2]);
   });
 
-  test('thins one fix a second to one point every 4 s', async () => {
+  test('downsamples one fix a second to one point every 4 s', async () => {
     const start = { ...car.getFix(), speedMps: 15 };
     const fixes = Array.from({ length: 121 }, (_, second) => ({
       ...moveNorth(start, second * 15),
@@ -241,7 +241,7 @@ describe('gaps', () => {
     expect(listStoredDrives(app)).toMatchObject([{ status: 'finished', distanceMiles: expect.closeTo(1) }]);
   });
 
-  test('reports such a gap even if no drive was open', async () => {
+  test('reports a gap of over 30 minutes and a mile even if no drive was open', async () => {
     await sendFixes(app, car.park(1));
     car.drive(20);
 

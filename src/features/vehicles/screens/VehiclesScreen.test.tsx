@@ -158,7 +158,7 @@ describe('the odometer log', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Pick a time that isn’t in the future.');
   });
 
-  test('moves later drives when a reading is corrected', async () => {
+  test('recalculates later drives when a reading is corrected', async () => {
     const app = await openLog(storeFirstReading);
     await pressButton(/Jan 1,/);
 
