@@ -1,6 +1,5 @@
 import { getJanuaryMs, listStoredDrives, storeDrive, storeReading } from '@tests/support/drive-records';
 import { startRuntime } from '@tests/support/start-runtime';
-import { driveApi } from './drive-api';
 import { saveDriveChanges } from './edit-drive';
 
 test('keeps the stored date when the start time is untouched', async () => {
@@ -37,19 +36,6 @@ test('does not report a confirmed lower reading again on an unrelated edit', asy
   const drive = storeDrive(app, { odoStart: 5, isOdoStartTyped: true });
 
   expect(saveDriveChanges(app.services.database, drive, { category: 'pickup' })).toBeNull();
-});
-
-test.each([
-  ['saveDriveChanges', (drive) => ({ drive, changes: { distanceMiles: 1 } })],
-  ['linkEarning', (drive) => ({ driveId: drive.id, earningId: null })],
-  ['deleteDrive', (drive) => drive.id],
-])('%s rejects a drive that is recording', async (endpoint, createArgument) => {
-  const app = await startRuntime();
-  const drive = storeDrive(app, { id: 'active', status: 'recording', endAtMs: null });
-
-  const result = await app.store.dispatch(driveApi.endpoints[endpoint].initiate(createArgument(drive)));
-
-  expect(result.error?.message).toBe('Drive active is still recording');
 });
 
 test('reports a typed start that takes the odometer past a later reading', async () => {

@@ -3,28 +3,14 @@ import { SectionList } from 'react-native';
 import { MS_PER_SECOND } from '@/units/time';
 import { failNextDatabaseCall } from '@tests/support/database-faults';
 import { sendReading } from '@tests/support/offer-readings';
-import {
-  answerDialog,
-  openTab,
-  pressButton,
-  renderApp,
-  runAndSettle,
-  selectRadio,
-} from '@tests/support/render-app';
+import { renderOneOffer } from '@tests/support/offer-steps';
+import { openTab, pressButton, renderApp, runAndSettle, selectRadio } from '@tests/support/render-app';
 import { startReaderRuntime } from '@tests/support/start-runtime';
 import * as offerFormatting from '../format-offer';
 import { offerApi } from '../offer-api';
 import * as offerRepository from '../offer-repository';
-import { updateCriteria } from '../offer-settings-slice';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function renderOneOffer() {
-  const app = await renderApp(await startReaderRuntime());
-  await openTab('Offers');
-  await runAndSettle(() => sendReading(app));
-  return app;
-}
 
 test('lists an offer that is read while the tab is open', async () => {
   await renderOneOffer();
@@ -116,46 +102,16 @@ describe('while another tab is selected', () => {
   });
 });
 
-describe('offer detail', () => {
-  test("keeps the list's loaded pages after a decision", async () => {
-    const app = await startReaderRuntime();
-    for (let index = 0; index <= offerRepository.OFFER_PAGE_SIZE; index++)
-      await sendReading(app, { payoutCents: 1000 + index * 100, seenAtMs: Date.now() - index });
-    await renderApp(app);
-    await openTab('Offers');
-    await runAndSettle(() => screen.UNSAFE_getByType(SectionList).props.onEndReached());
-    await pressButton(/\$10.00 · DoorDash/);
+test('keeps the loaded pages after a decision on the detail screen', async () => {
+  const app = await startReaderRuntime();
+  for (let index = 0; index <= offerRepository.OFFER_PAGE_SIZE; index++)
+    await sendReading(app, { payoutCents: 1000 + index * 100, seenAtMs: Date.now() - index });
+  await renderApp(app);
+  await openTab('Offers');
+  await runAndSettle(() => screen.UNSAFE_getByType(SectionList).props.onEndReached());
+  await pressButton(/\$10.00 · DoorDash/);
 
-    await selectRadio('Accepted');
+  await selectRadio('Accepted');
 
-    expect(offerApi.endpoints.listOffers.select(null)(app.store.getState()).data?.pages).toHaveLength(2);
-  });
-
-  test('records the decision', async () => {
-    await renderOneOffer();
-    await pressButton(/DoorDash/);
-
-    await selectRadio('Accepted');
-
-    expect(screen.getByRole('radio', { name: 'Accepted' })).toBeChecked();
-  });
-
-  test('shows the original targets after they change', async () => {
-    const { store } = await renderOneOffer();
-    await runAndSettle(() => store.dispatch(updateCriteria({ minPerMileCents: 900 })));
-
-    await pressButton(/DoorDash/);
-
-    expect(screen.getByText('Your target $1.00')).toBeVisible();
-  });
-
-  test('deletes the offer after confirmation', async () => {
-    const app = await renderOneOffer();
-    await pressButton(/DoorDash/);
-
-    await pressButton('Delete offer');
-    await answerDialog(app, true);
-
-    expect(screen.getByText('No offers yet')).toBeVisible();
-  });
+  expect(offerApi.endpoints.listOffers.select(null)(app.store.getState()).data?.pages).toHaveLength(2);
 });
