@@ -34,6 +34,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker otherwise grows past 2 GB, and freeing that can exceed the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '512MB',
   // Rules are the same on both systems, so iOS runs only the tests that render screens.
   projects: [createProject('android', ['**/*.test.ts?(x)']), createProject('ios', ['**/*.test.tsx'])],
 };
