@@ -26,7 +26,7 @@ test('screen text goes through the Kotlin parser and the task to one stored offe
     jest.advanceTimersByTime(1000);
   }
 
-  expect(getOfferPage(app.services.database, null, null).offers).toMatchObject([
+  expect(getOfferPage(app.services.database, null, null).records).toMatchObject([
     {
       platform: 'doordash',
       payoutCents: 935,

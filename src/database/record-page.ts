@@ -1,8 +1,10 @@
 import type { DateRange } from '@/units/period';
 import type { LocalDate } from '@/units/time';
-import type { Database } from './database';
+import type { Database, SqlValue } from './database';
 
 export const RECORD_PAGE_SIZE = 30;
+
+const MAX_DATE: LocalDate = '9999-12-31';
 
 /** The sort key of the last record on the previous page. */
 export type RecordCursor = [localDate: LocalDate, timestampMs: number, id: string];
@@ -18,20 +20,38 @@ export const RECORD_PAGE_OPTIONS = {
   getNextPageParam: (page: RecordPage<unknown>): RecordCursor | null => page.nextCursor,
 };
 
-/**
- * Returns the records in `range` after `cursor`, newest first. `table` needs an index on
- * `(localDate, timestampColumn, id)`. Neither name is user input.
- */
-export function getRecordPage<Item extends { id: string; localDate: LocalDate }>(
+/** The value that each SQL expression must equal. An expression whose value is null is ignored. */
+export type RecordFilter = Record<string, SqlValue>;
+
+export function createFilterClause(filter: RecordFilter): { sql: string; parameters: SqlValue[] } {
+  const entries = Object.entries(filter).filter(([, value]) => value !== null);
+  return {
+    sql: entries.map(([expression]) => `(${expression}) = ?`).join(' AND ') || 'TRUE',
+    parameters: entries.map(([, value]) => value),
+  };
+}
+
+/** The names and expressions are never user input. */
+interface RecordQuery<Row> {
+  /** It needs an index on the filter's expressions followed by `(localDate, timestampColumn, id)`. */
+  table: string;
+  timestampColumn: keyof Row & string;
+  range?: DateRange;
+  filter?: RecordFilter;
+}
+
+/** Returns the rows after `cursor`, newest first. */
+export function getRecordPage<Row extends { id: string; localDate: LocalDate }>(
   database: Database,
-  { table, timestampColumn }: { table: string; timestampColumn: keyof Item & string },
-  range: DateRange,
+  { table, timestampColumn, range, filter = {} }: RecordQuery<Row>,
   cursor: RecordCursor | null,
-): RecordPage<Item> {
-  const records = database.getAllSync<Item>(
-    `SELECT * FROM ${table} WHERE localDate >= ? AND (localDate, ${timestampColumn}, id) < (?, ?, ?)
+): RecordPage<Row> {
+  const { sql, parameters } = createFilterClause(filter);
+  const endKey = cursor ?? [range?.lastDate ?? MAX_DATE, Number.MAX_SAFE_INTEGER, ''];
+  const records = database.getAllSync<Row>(
+    `SELECT * FROM ${table} WHERE ${sql} ${range ? 'AND localDate >= ?' : ''} AND (localDate, ${timestampColumn}, id) < (?, ?, ?)
      ORDER BY localDate DESC, ${timestampColumn} DESC, id DESC LIMIT ?`,
-    [range.firstDate, ...(cursor ?? [range.lastDate, Number.MAX_SAFE_INTEGER, '']), RECORD_PAGE_SIZE],
+    [...parameters, ...(range ? [range.firstDate] : []), ...endKey, RECORD_PAGE_SIZE],
   );
   const last = records[RECORD_PAGE_SIZE - 1];
   return { records, nextCursor: last ? [last.localDate, Number(last[timestampColumn]), last.id] : null };

@@ -1,5 +1,5 @@
 import type { Offer } from '@/features/offers/offer';
-import { listLatestOffers } from '@/features/offers/offer-repository';
+import { listRecentOffers } from '@/features/offers/offer-repository';
 import { recordsApi, runQuery } from '@/store/records-api';
 import { getSetupProgress, type SetupProgress } from './dashboard-repository';
 
@@ -9,7 +9,7 @@ export const dashboardApi = recordsApi.injectEndpoints({
   endpoints: (build) => ({
     listRecentOffers: build.query<Offer[], void>({
       queryFn: (_argument, api) =>
-        runQuery(api, ({ database }) => listLatestOffers(database, RECENT_OFFER_COUNT)),
+        runQuery(api, ({ database }) => listRecentOffers(database, RECENT_OFFER_COUNT)),
       providesTags: ['Offer'],
     }),
     getSetupProgress: build.query<SetupProgress, void>({

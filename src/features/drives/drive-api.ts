@@ -1,13 +1,8 @@
+import { RECORD_PAGE_OPTIONS, type RecordCursor } from '@/database/record-page';
 import { writeUnlessLower, type LowerReading } from '@/features/vehicles/lower-reading';
 import { recordsApi, runQuery } from '@/store/records-api';
 import type { Drive } from './drive';
-import {
-  DRIVE_PAGE_SIZE,
-  getDrivePage,
-  type DriveCursor,
-  type DriveFilter,
-  type DrivePage,
-} from './drive-list';
+import { getDrivePage, type DriveFilter, type DrivePage } from './drive-list';
 import { deleteDrive, findOverlappingDrive, getDrive, type DriveSpan } from './drive-repository';
 import { assertDriveIsFinished, linkEarning, saveDriveChanges, type DriveChanges } from './edit-drive';
 import type { DriveSplit, RouteProgress } from './split-drive';
@@ -15,11 +10,8 @@ import { getRouteProgress, saveDriveSplit } from './split-repository';
 
 export const driveApi = recordsApi.injectEndpoints({
   endpoints: (build) => ({
-    listDrives: build.infiniteQuery<DrivePage, DriveFilter, DriveCursor | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({ drives }) => drives[DRIVE_PAGE_SIZE - 1],
-      },
+    listDrives: build.infiniteQuery<DrivePage, DriveFilter, RecordCursor | null>({
+      infiniteQueryOptions: RECORD_PAGE_OPTIONS,
       queryFn: ({ queryArg, pageParam }, api) =>
         runQuery(api, ({ database }) => getDrivePage(database, queryArg, pageParam)),
       providesTags: ['Drive'],

@@ -13,11 +13,11 @@ async function startWithFortyDrives() {
 test('pages through drives with the same start time without repeating one', async () => {
   const database = await startWithFortyDrives();
 
-  const firstPage = getDrivePage(database, NO_FILTER, null).drives;
-  const secondPage = getDrivePage(database, NO_FILTER, firstPage.at(-1)!).drives;
+  const firstPage = getDrivePage(database, NO_FILTER, null);
+  const secondPage = getDrivePage(database, NO_FILTER, firstPage.nextCursor);
 
-  expect(secondPage).toHaveLength(10);
-  expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(40);
+  expect(secondPage.records).toHaveLength(10);
+  expect(new Set([...firstPage.records, ...secondPage.records].map(({ id }) => id)).size).toBe(40);
 });
 
 test('totals a whole day that is longer than the page', async () => {
@@ -36,11 +36,7 @@ test.each([
 ])('reads a page for mode %s and vehicle %s in the order of %s', async (mode, vehicleId, indexName) => {
   const { database } = (await startRuntime()).services;
   const getAllSync = jest.spyOn(database, 'getAllSync');
-  getDrivePage(
-    database,
-    { mode, vehicleId },
-    { localDate: '2027-01-10', startAtMs: getJanuaryMs(10), id: 'last' },
-  );
+  getDrivePage(database, { mode, vehicleId }, ['2027-01-10', getJanuaryMs(10), 'last']);
   const [sql, parameters] = getAllSync.mock.calls[0];
 
   expect(database.getAllSync(`EXPLAIN QUERY PLAN ${sql}`, parameters)).toMatchObject([

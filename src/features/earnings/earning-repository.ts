@@ -98,8 +98,7 @@ export function getEarningPage(
 ): EarningPage {
   const page = getRecordPage<Earning>(
     database,
-    { table: 'earnings', timestampColumn: 'earnedAtMs' },
-    range,
+    { table: 'earnings', timestampColumn: 'earnedAtMs', range },
     cursor,
   );
   return cursor ? page : { ...page, totals: getEarningTotals(database, range) };

@@ -48,8 +48,7 @@ export function getExpensePage(
 ): ExpensePage {
   const page = getRecordPage<Expense>(
     database,
-    { table: 'expenses', timestampColumn: 'spentAtMs' },
-    range,
+    { table: 'expenses', timestampColumn: 'spentAtMs', range },
     cursor,
   );
   return cursor ? page : { ...page, categories: listCategoryTotals(database, range) };

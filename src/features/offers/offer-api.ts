@@ -1,3 +1,4 @@
+import { RECORD_PAGE_OPTIONS, type RecordCursor } from '@/database/record-page';
 import type { GigPlatform } from '@/services/offer-reader';
 import { recordsApi, runQuery } from '@/store/records-api';
 import { createManualOffer } from './create-offer';
@@ -7,21 +8,16 @@ import {
   getLastReadTimes,
   getOffer,
   getOfferPage,
-  OFFER_PAGE_SIZE,
   saveOffer,
   updateOffer,
-  type OfferCursor,
   type OfferPage,
 } from './offer-repository';
 import { saveReceivedPayout, type ReceivedPayout } from './received-payout';
 
 export const offerApi = recordsApi.enhanceEndpoints({ addTagTypes: ['LastReadTime'] }).injectEndpoints({
   endpoints: (build) => ({
-    listOffers: build.infiniteQuery<OfferPage, Verdict | null, OfferCursor | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({ offers }) => offers[OFFER_PAGE_SIZE - 1],
-      },
+    listOffers: build.infiniteQuery<OfferPage, Verdict | null, RecordCursor | null>({
+      infiniteQueryOptions: RECORD_PAGE_OPTIONS,
       queryFn: ({ queryArg, pageParam }, api) =>
         runQuery(api, ({ database }) => getOfferPage(database, queryArg, pageParam)),
       providesTags: ['Offer'],
@@ -48,8 +44,10 @@ export const offerApi = recordsApi.enhanceEndpoints({ addTagTypes: ['LastReadTim
     }),
     saveReceivedPayout: build.mutation<void, { offer: Offer; payout: ReceivedPayout }>({
       queryFn: ({ offer, payout }, api) =>
-        runQuery(api, (services) => saveReceivedPayout(services, offer, payout)),
-      invalidatesTags: ['Earning'],
+        runQuery(api, (services) =>
+          services.database.withTransactionSync(() => saveReceivedPayout(services, offer, payout)),
+        ),
+      invalidatesTags: ['Earning', 'Offer'],
     }),
     deleteOffer: build.mutation<void, string>({
       queryFn: (id, api) => runQuery(api, ({ database }) => deleteOffer(database, id)),

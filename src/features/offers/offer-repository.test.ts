@@ -12,12 +12,12 @@ async function createDatabase(timestampsMs) {
 test('pages through offers with equal times without a gap or a repeat', async () => {
   const database = await createDatabase(Array(45).fill(Date.now()));
 
-  const firstPage = getOfferPage(database, null, null).offers;
-  const secondPage = getOfferPage(database, null, firstPage.at(-1)).offers;
+  const firstPage = getOfferPage(database, null, null);
+  const secondPage = getOfferPage(database, null, firstPage.nextCursor);
 
-  expect(firstPage).toHaveLength(30);
-  expect(secondPage).toHaveLength(15);
-  expect(new Set([...firstPage, ...secondPage].map((offer) => offer.id)).size).toBe(45);
+  expect(firstPage.records).toHaveLength(30);
+  expect(secondPage.records).toHaveLength(15);
+  expect(new Set([...firstPage.records, ...secondPage.records].map((offer) => offer.id)).size).toBe(45);
 });
 
 test('counts the whole day when a page holds part of it', async () => {

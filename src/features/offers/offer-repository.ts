@@ -1,14 +1,8 @@
 import { upsertRow, type Database, type SqlRow } from '@/database/database';
+import { getRecordPage, type RecordCursor, type RecordPage } from '@/database/record-page';
 import { GIG_PLATFORMS, type GigPlatform } from '@/services/offer-reader';
 import type { LocalDate } from '@/units/time';
 import type { Offer, Verdict } from './offer';
-
-export const OFFER_PAGE_SIZE = 30;
-
-const NEWEST_FIRST = 'ORDER BY localDate DESC, receivedAtMs DESC, id DESC';
-
-/** The sort key of the last offer on the previous page. */
-export type OfferCursor = Pick<Offer, 'localDate' | 'receivedAtMs' | 'id'>;
 
 export interface OfferDayTotals {
   localDate: LocalDate;
@@ -16,8 +10,7 @@ export interface OfferDayTotals {
   acceptCount: number;
 }
 
-export interface OfferPage {
-  offers: Offer[];
+export interface OfferPage extends RecordPage<Offer> {
   /** Totals of each whole day that the page touches, without the verdict filter. */
   days: OfferDayTotals[];
 }
@@ -57,9 +50,12 @@ export function listOffersSeenSince(database: Database, platform: GigPlatform, s
 }
 
 /** Newest first. */
-export function listLatestOffers(database: Database, offerCount: number): Offer[] {
+export function listRecentOffers(database: Database, offerCount: number): Offer[] {
   return database
-    .getAllSync<SqlRow<Offer>>(`SELECT * FROM offers ${NEWEST_FIRST} LIMIT ?`, [offerCount])
+    .getAllSync<SqlRow<Offer>>(
+      'SELECT * FROM offers ORDER BY localDate DESC, receivedAtMs DESC, id DESC LIMIT ?',
+      [offerCount],
+    )
     .map(convertRow);
 }
 
@@ -75,29 +71,15 @@ function listDayTotals(database: Database, dates: LocalDate[]): OfferDayTotals[]
 export function getOfferPage(
   database: Database,
   verdict: Verdict | null,
-  cursor: OfferCursor | null,
+  cursor: RecordCursor | null,
 ): OfferPage {
-  const conditions = [
-    ...(verdict ? ['verdict = ?'] : []),
-    ...(cursor ? ['(localDate, receivedAtMs, id) < (?, ?, ?)'] : []),
-  ];
-  const offers = database
-    .getAllSync<SqlRow<Offer>>(
-      `SELECT * FROM offers WHERE ${conditions.join(' AND ') || 'TRUE'} ${NEWEST_FIRST} LIMIT ?`,
-      [
-        ...(verdict ? [verdict] : []),
-        ...(cursor ? [cursor.localDate, cursor.receivedAtMs, cursor.id] : []),
-        OFFER_PAGE_SIZE,
-      ],
-    )
-    .map(convertRow);
-  return {
-    offers,
-    days: listDayTotals(
-      database,
-      offers.map((offer) => offer.localDate),
-    ),
-  };
+  const { records, nextCursor } = getRecordPage<SqlRow<Offer>>(
+    database,
+    { table: 'offers', timestampColumn: 'receivedAtMs', filter: { verdict } },
+    cursor,
+  );
+  const dates = records.map((offer) => offer.localDate);
+  return { records: records.map(convertRow), nextCursor, days: listDayTotals(database, dates) };
 }
 
 /** When each platform's latest offer was last on screen. A platform that was never read is absent. */

@@ -22,7 +22,7 @@ function formatDaySummary(entries: DailyMiles[], customRates: RatesByYear, forma
 }
 
 /** Groups the loaded pages by day, each with its heading and totals. */
-export function useDriveSections(pages: DrivePage[] = []): ListSection<Drive>[] {
+export function useDriveSections(pages: DrivePage[]): ListSection<Drive>[] {
   const formatter = useFormatter();
   const today = useToday();
   const customRates = useAppSelector(selectCustomRates);
@@ -31,7 +31,7 @@ export function useDriveSections(pages: DrivePage[] = []): ListSection<Drive>[] 
     // A day that spans two pages is complete in both.
     const days = pages.flatMap((page) => groupItems(page.dailyMiles, (entry) => entry.localDate));
     const entriesByDate = new Map(days.map((day) => [day.key, day.data]));
-    const drives = pages.flatMap((page) => page.drives);
+    const drives = pages.flatMap((page) => page.records);
     return groupItems(drives, (drive) => drive.localDate).map((section) => ({
       ...section,
       title: formatter.formatDay(section.key, today),

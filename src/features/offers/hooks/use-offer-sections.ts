@@ -11,7 +11,7 @@ export function useOfferSections(pages: OfferPage[]): ListSection<Offer>[] {
   const today = useToday();
 
   return useMemo(() => {
-    const offers = pages.flatMap((page) => page.offers);
+    const offers = pages.flatMap((page) => page.records);
     const totalsByDate = new Map(pages.flatMap((page) => page.days).map((day) => [day.localDate, day]));
     return groupItems(offers, (offer) => offer.localDate).map((section) => {
       const { offerCount = 0, acceptCount = 0 } = totalsByDate.get(section.key) ?? {};

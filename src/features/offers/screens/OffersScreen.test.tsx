@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
+import { RECORD_PAGE_SIZE } from '@/database/record-page';
 import { MS_PER_SECOND } from '@/units/time';
 import { failNextDatabaseCall } from '@tests/support/database-faults';
 import { sendReading } from '@tests/support/offer-readings';
@@ -104,7 +105,7 @@ describe('while another tab is selected', () => {
 
 test('keeps the loaded pages after a decision on the detail screen', async () => {
   const app = await startReaderRuntime();
-  for (let index = 0; index <= offerRepository.OFFER_PAGE_SIZE; index++)
+  for (let index = 0; index <= RECORD_PAGE_SIZE; index++)
     await sendReading(app, { payoutCents: 1000 + index * 100, seenAtMs: Date.now() - index });
   await renderApp(app);
   await openTab('Offers');
