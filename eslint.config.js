@@ -37,6 +37,14 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S/]',
+          message: 'Text comes from the translations, and React Native cannot draw text outside <Text>.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: require('./import-zones') }],
     },

@@ -13,9 +13,10 @@ const STORED_STATE = JSON.stringify({
 async function loadPhoneEntry() {
   const database = await openSqlJsDatabase();
   const offerReader = { setEnabledPlatforms: jest.fn(), completeReading: jest.fn() };
+  const openDatabaseSync = jest.fn(() => database);
   const tasks = {};
   jest.resetModules();
-  jest.doMock('expo-sqlite', () => ({ openDatabaseSync: () => database }));
+  jest.doMock('expo-sqlite', () => ({ openDatabaseSync }));
   jest.doMock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
   jest.doMock('expo-notifications', () => ({
     setNotificationHandler() {},
@@ -43,7 +44,7 @@ async function loadPhoneEntry() {
     .spyOn(jest.requireActual('react-native').AppRegistry, 'registerHeadlessTask')
     .mockImplementation((name, getTask) => (tasks[name] = getTask()));
   jest.requireActual('../index');
-  return { database, offerReader, tasks };
+  return { database, openDatabaseSync, offerReader, tasks };
 }
 
 test('the phone entry answers an offer reading with no screen mounted', async () => {
@@ -68,4 +69,13 @@ test('the phone entry records a location batch with no screen mounted', async ()
   expect(database.getAllSync('SELECT status, distanceMiles FROM drives', [])).toEqual([
     { status: 'recording', distanceMiles: expect.closeTo(1, 0) },
   ]);
+});
+
+test('a database file that cannot be opened fails the start-up rather than the phone entry', async () => {
+  const { openDatabaseSync, tasks } = await loadPhoneEntry();
+  openDatabaseSync.mockImplementationOnce(() => {
+    throw new Error('unable to open database file');
+  });
+
+  await expect(tasks.OfferReading(buildReading())).rejects.toMatchObject({ failure: 'failedMigration' });
 });

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { i18n } from '@/i18n/i18n';
 import type { CrashReporter } from '@/services/crash-reporter';
+import { ErrorScreen } from './ErrorScreen';
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
@@ -24,14 +24,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <StatusMessage
+      <ErrorScreen
         icon="alert-circle-outline"
-        tone="danger"
+
         title={i18n.t('errors.crashTitle')}
         message={i18n.t('errors.crashMessage')}
       >
         <Button label={i18n.t('common.retry')} onPress={() => this.setState({ hasError: false })} />
-      </StatusMessage>
+      </ErrorScreen>
     );
   }
 }

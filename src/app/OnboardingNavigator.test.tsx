@@ -112,7 +112,7 @@ test('resumes at the same step after a restart', async () => {
 });
 
 test('omits offer reading on iOS', async () => {
-  await launchAtStep(5, { offerReader: null });
+  await launchAtStep(5, { offerReader: null, location: createFakeLocation({ access: 'denied' }) });
 
   expect(screen.getByRole('button', { name: 'Finish setup' })).toBeVisible();
 });
@@ -138,4 +138,22 @@ test('skipped location, notifications, offer reading and odometer become banners
   await launchAtStep(7);
 
   expect(screen.getByRole('button', { name: '3 more notices' })).toBeVisible();
+});
+
+describe('the location step on iOS', () => {
+  test('has Continue as its only button before the system has asked', async () => {
+    await launchAtStep(3, { offerReader: null });
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
+  });
+
+  test('moves on when the driver declines the system prompt', async () => {
+    const { services } = await launchAtStep(3, { offerReader: null });
+    services.location.promptAnswer.set('denied');
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeVisible();
+  });
 });

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useServices } from '@/services/services-context';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { AppSurface } from './AppSurface';
+import { ErrorScreen } from './ErrorScreen';
 import type { StartOptions } from './runtime';
 import { StartupError, type StartupFailure } from './startup-error';
 
@@ -43,29 +42,20 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
     <ThemeProvider preference="system">
       <AppSurface>
         <SafeAreaProvider>
-          <SafeAreaView style={styles.screen}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <StatusMessage
-                icon={failure ? FAILURE_ICONS[failure] : 'alert-circle-outline'}
-                tone="danger"
-                title={t(failure ? `settings.startup.${failure}.title` : 'errors.startupTitle')}
-                message={t(failure ? `settings.startup.${failure}.message` : 'errors.startupMessage')}
-              >
-                {failure === 'invalidSettings' ? (
-                  <Button label={t('settings.startup.reset.action')} onPress={confirmReset} />
-                ) : (
-                  <Button label={t('common.retry')} onPress={onRetry} />
-                )}
-              </StatusMessage>
-            </ScrollView>
-          </SafeAreaView>
+          <ErrorScreen
+            icon={failure ? FAILURE_ICONS[failure] : 'alert-circle-outline'}
+
+            title={t(failure ? `settings.startup.${failure}.title` : 'errors.startupTitle')}
+            message={t(failure ? `settings.startup.${failure}.message` : 'errors.startupMessage')}
+          >
+            {failure === 'invalidSettings' ? (
+              <Button label={t('settings.startup.reset.action')} onPress={confirmReset} />
+            ) : (
+              <Button label={t('common.retry')} onPress={onRetry} />
+            )}
+          </ErrorScreen>
         </SafeAreaProvider>
       </AppSurface>
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { flexGrow: 1 },
-});

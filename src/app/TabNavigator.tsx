@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { DrivesScreen } from '@/features/drives/screens/DrivesScreen';
@@ -9,11 +10,11 @@ import { ExpensesScreen } from '@/features/expenses/screens/ExpensesScreen';
 import { OffersScreen } from '@/features/offers/screens/OffersScreen';
 import { ProfitScreen } from '@/features/profit/screens/ProfitScreen';
 import { RecordingCard } from '@/features/tracking/components/RecordingCard';
-import { FONT_FAMILY, typography } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 import type { TabParamList } from './routes';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 58;
+/** Five larger labels would not fit side by side. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -21,6 +22,17 @@ function createTabOptions(title: string, icon: IconName, selectedIcon: IconName)
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="tabLabel"
+        color={focused ? 'accent' : 'secondaryText'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {title}
+      </AppText>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? selectedIcon : icon} color={focused ? 'accent' : 'secondaryText'} size={24} />
     ),
@@ -34,17 +46,15 @@ function DrivesTab(): ReactNode {
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.secondaryText,
+
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONT_FAMILY, ...typography.tabLabel },
-        tabBarAllowFontScaling: false,
+
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

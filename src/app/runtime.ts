@@ -1,4 +1,3 @@
-import type { Database } from '@/database/database';
 import { NewerDatabaseError, prepareDatabase } from '@/database/prepare-database';
 import { selectBackupState } from '@/features/backup/backup-slice';
 import { recoverStagedSettings } from '@/features/backup/staged-settings';
@@ -49,9 +48,9 @@ function observeState<Value>(
   });
 }
 
-function migrateDatabase(database: Database): void {
+function migrateDatabase(services: Services): void {
   try {
-    prepareDatabase(database);
+    prepareDatabase(services.database);
   } catch (error) {
     throw new StartupError(error instanceof NewerDatabaseError ? 'newerVersion' : 'failedMigration', error);
   }
@@ -68,7 +67,7 @@ async function startApp(
 ): Promise<PersistedStore> {
   const deviceLanguage = chooseLanguage(services.getLanguageCodes());
   await i18n.changeLanguage(deviceLanguage);
-  migrateDatabase(services.database);
+  migrateDatabase(services);
   const { store, persistor } = await createStore(
     services,
     await readStoredState(services.stateStorage, deviceLanguage, resetsInvalidSettings),

@@ -29,7 +29,7 @@ test.each([
   [-5, 'just now'],
   [0.5, 'just now'],
   [4, '4 min ago'],
-  [90, 'Today, 10:30 AM'],
+  [90, 'Today, 10:30\u00a0AM'],
 ])('describes a time %d minutes ago', (minutes, text) => {
   expect(createFormatter('en', 'mi').formatRecentTime(Date.now() - minutes * 60_000, Date.now())).toBe(text);
 });

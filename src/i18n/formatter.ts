@@ -68,6 +68,11 @@ export function createFormatter(language: Language, distanceUnit: DistanceUnit):
     return dayjs(date).locale(locale.dayjs).format(pattern);
   }
 
+  function formatTime(timestampMs: number): string {
+    // A no-break space keeps "6:43 PM" on one line.
+    return formatDate(timestampMs, 'LT').replace(' ', '\u00a0');
+  }
+
   function formatDay(date: LocalDate, today: LocalDate): string {
     if (date === today) return t('dates.today');
     if (dayjs(date).add(1, 'day').isSame(today, 'day')) return t('dates.yesterday');
@@ -81,7 +86,7 @@ export function createFormatter(language: Language, distanceUnit: DistanceUnit):
     const elapsedMinutes = Math.floor((nowMs - timestampMs) / MS_PER_MINUTE);
     if (elapsedMinutes < 1) return t('dates.justNow');
     if (elapsedMinutes < MINUTES_PER_HOUR) return t('dates.minutesAgo', { minutes: elapsedMinutes });
-    return `${formatDay(getLocalDate(timestampMs), getLocalDate(nowMs))}, ${formatDate(timestampMs, 'LT')}`;
+    return `${formatDay(getLocalDate(timestampMs), getLocalDate(nowMs))}, ${formatTime(timestampMs)}`;
   }
 
   return {
@@ -97,7 +102,7 @@ export function createFormatter(language: Language, distanceUnit: DistanceUnit):
       `${cents < 0 ? '−' : ''}$${formatNumber(Math.abs(cents) / CENTS_PER_DOLLAR, fractionDigits)}`,
     formatDistance: (miles, fractionDigits = [1, 1]) =>
       `${formatNumber(miles * unitsPerMile, fractionDigits)} ${t(`units.${distanceUnit}.symbol`)}`,
-    formatTime: (timestampMs) => formatDate(timestampMs, 'LT'),
+    formatTime,
     formatDate,
     formatDay,
     formatRecentTime,

@@ -18,6 +18,7 @@ import type { Sharing } from './sharing';
 
 /** Everything that the app needs from the device. The entry point hands in real or fake implementations. */
 export interface Services {
+  operatingSystem: 'android' | 'ios';
   database: Database;
   stateStorage: Storage;
   /** Null on iOS, where an app cannot read another app's screen. */

@@ -12,15 +12,17 @@ export const recordsApi = createApi({
   endpoints: () => ({}),
 });
 
-/** Runs `operation` as the body of a `queryFn`. An exception becomes the query's error. */
+/** Runs `operation` as the body of a `queryFn`. An exception is reported, and becomes the query's error. */
 export function runQuery<Data>(
   api: BaseQueryApi,
   operation: (services: Services) => Data,
 ): { data: Data } | { error: SerializedError } {
+  const services = api.extra as Services;
   try {
     // RTK Query rejects undefined data, which is what a write returns.
-    return { data: (operation(api.extra as Services) ?? null) as Data };
+    return { data: (operation(services) ?? null) as Data };
   } catch (error) {
+    services.crashReporter.capture(error);
     return { error: miniSerializeError(error) };
   }
 }

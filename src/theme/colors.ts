@@ -21,7 +21,7 @@ export const darkColors = {
   dangerFill: '#3A1C25',
   neutral: '#9FB1C5',
   neutralFill: '#1C3650',
-  chartBlue: '#3B82F6',
+  chartBlue: '#5B9CFA',
   chartTeal: '#22B8CF',
   chartPurple: '#9B7BF7',
   chartOrange: '#FF9248',

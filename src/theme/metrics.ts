@@ -4,6 +4,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { card: 20, control: 14, tile: 12, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
+/** Keeps content at a readable width on a tablet or an unfolded phone. */
+export const CONTENT_COLUMN = { width: '100%', maxWidth: 600, alignSelf: 'center' } as const;
+
 export const FONT_FAMILY = 'Inter';
 
 export const typography = {

@@ -5,7 +5,7 @@ test('check 7: earnings of 200, gas of 40 and parking of 15 give a profit of 145
   await renderApp();
   await pressButton('Add earnings');
   await typeText('Pay before tips', '200');
-  await pressButton('Save earnings');
+  await pressButton('Save');
   for (const [category, amount] of [
     ['Gas', '40'],
     ['Parking', '15'],
@@ -13,7 +13,7 @@ test('check 7: earnings of 200, gas of 40 and parking of 15 give a profit of 145
     await pressButton('Add expense');
     await typeText('Amount', amount);
     await pickOption('Category', category);
-    await pressButton('Save expense');
+    await pressButton('Save');
   }
 
   await openTab('Profit');

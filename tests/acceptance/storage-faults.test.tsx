@@ -26,7 +26,7 @@ describe('a full disk', () => {
     await typeText('Pay before tips', '80');
     services.database.execSync('PRAGMA query_only = ON');
 
-    await pressButton('Save earnings');
+    await pressButton('Save');
 
     expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
     expect(screen.getByLabelText('Pay before tips')).toHaveDisplayValue('80');

@@ -49,13 +49,17 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[content]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={content} />
+        icon && <Icon name={icon} color={variant === 'secondary' ? 'accent' : content} />
       )}
       <AppText variant="label" color={content} isCentered>
         {label}
       </AppText>
     </Touchable>
   );
+}
+
+export function DeleteButton(props: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>): ReactNode {
+  return <Button variant="destructive" icon="trash-outline" {...props} />;
 }
 
 interface IconButtonProps {

@@ -1,20 +1,24 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { Tone } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 interface CardProps extends ViewProps {
   /** `summary` is the tinted card at the top of a screen. */
   variant?: 'plain' | 'summary';
+  /** Tints the whole card, to show a state at a glance. */
+  tone?: Tone;
 }
 
-export function Card({ variant = 'plain', style, ...props }: CardProps): ReactNode {
+export function Card({ variant = 'plain', tone, style, ...props }: CardProps): ReactNode {
   const { colors } = useTheme();
   const surface =
     variant === 'summary'
       ? { backgroundColor: colors.summary, borderColor: colors.summaryBorder }
       : { backgroundColor: colors.card, borderColor: colors.border };
-  return <View style={[styles.card, surface, style]} {...props} />;
+  const tint = tone && { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] };
+  return <View style={[styles.card, surface, tint, style]} {...props} />;
 }
 
 export function Divider(): ReactNode {

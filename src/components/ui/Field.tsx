@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Colors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Column } from './Stack';
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
-    <AppText role="alert" accessibilityLiveRegion="polite" variant="caption" color="danger">
+    <AppText role="alert" variant="caption" color="danger">
       {message}
     </AppText>
   );
@@ -24,7 +26,7 @@ interface FieldProps {
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   return (
     <Column style={styles.field}>
-      <AppText variant="caption" color="secondaryText">
+      <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
       {children}
@@ -56,6 +58,7 @@ export function getInputBoxStyle(
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  label: { fontWeight: '600' },
   box: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { radius, spacing } from '@/theme/metrics';
+import { CONTENT_COLUMN, radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Divider } from './Card';
 import { SectionHeader } from './SectionHeader';
@@ -75,6 +75,7 @@ export function GroupedList<Item extends { id: string }>({
       contentContainerStyle={styles.content}
       ListHeaderComponent={<Column gap="sm">{header}</Column>}
       ListFooterComponent={isPending ? <QueryStatus query={query} /> : null}
+      ListFooterComponentStyle={isPending && styles.status}
       ListEmptyComponent={isEmpty ? emptyState : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
       renderSectionHeader={({ section: { title, summary } }) => (
@@ -98,7 +99,8 @@ export function GroupedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { ...CONTENT_COLUMN, flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  status: { flexGrow: 1 },
   sectionHeader: { paddingBottom: spacing.sm },
   row: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

@@ -5,6 +5,9 @@ import type { ColorName, Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
+const TILE_SIZE = 40;
+const CHART_FILL_ALPHA_HEX = '24';
+
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
@@ -22,18 +25,26 @@ export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode 
 interface IconTileProps {
   name: IconName;
   tone?: Tone;
-  size?: number;
+  /** Replaces the tone, so that a row matches its part of a chart. */
+  chartColor?: ColorName;
 }
 
-export function IconTile({ name, tone = 'accent', size = 40 }: IconTileProps): ReactNode {
+export function IconTile({ name, tone = 'accent', chartColor }: IconTileProps): ReactNode {
   const { colors } = useTheme();
+  const backgroundColor = chartColor ? colors[chartColor] + CHART_FILL_ALPHA_HEX : colors[`${tone}Fill`];
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[`${tone}Fill`] }]}>
-      <Icon name={name} color={tone} size={size / 2} />
+    <View style={[styles.tile, { backgroundColor }]}>
+      <Icon name={name} color={chartColor ?? tone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
 });

@@ -20,6 +20,7 @@ interface ListRowProps {
   details?: readonly (string | RowLine)[];
   icon?: IconName;
   tone?: Tone;
+  chartColor?: ColorName;
   /** A control or icon at the end of the row. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -43,10 +44,18 @@ function Line({ line, isTitle }: { line: string | RowLine; isTitle?: boolean }):
   );
 }
 
-export function ListRow({ title, details = [], icon, tone, accessory, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  details = [],
+  icon,
+  tone,
+  chartColor,
+  accessory,
+  onPress,
+}: ListRowProps): ReactNode {
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && <IconTile name={icon} tone={tone} chartColor={chartColor} />}
       <View style={styles.lines}>
         <Line line={title} isTitle />
         {details.map((line, index) => (

@@ -30,8 +30,14 @@ function SystemPicker<Value>({ label, options, value, onChange }: ChoiceProps<Va
   );
 }
 
+interface PickerFieldProps<Value> extends ChoiceProps<Value> {
+  hint?: string;
+  /** Shown before the selected option. */
+  icon?: ReactNode;
+}
+
 /** iOS's picker is a tall wheel, so it stays collapsed behind its current value. */
-function CollapsibleWheel<Value>(props: ChoiceProps<Value>): ReactNode {
+function CollapsibleWheel<Value>({ icon, ...props }: PickerFieldProps<Value>): ReactNode {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = props.options.find((option) => option.value === props.value)?.label ?? '';
@@ -49,6 +55,7 @@ function CollapsibleWheel<Value>(props: ChoiceProps<Value>): ReactNode {
         onPress={toggleWheel}
         style={getInputBoxStyle(colors, { isFocused: isOpen })}
       >
+        {icon}
         <AppText style={styles.selectedLabel}>{selectedLabel}</AppText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="secondaryText" size={18} />
       </Touchable>
@@ -57,14 +64,15 @@ function CollapsibleWheel<Value>(props: ChoiceProps<Value>): ReactNode {
   );
 }
 
-export function PickerField<Value>({ hint, ...props }: ChoiceProps<Value> & { hint?: string }): ReactNode {
+export function PickerField<Value>({ hint, icon, ...props }: PickerFieldProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <Field label={props.label} hint={hint}>
       {Platform.OS === 'ios' ? (
-        <CollapsibleWheel {...props} />
+        <CollapsibleWheel icon={icon} {...props} />
       ) : (
         <View style={[getInputBoxStyle(colors, {}), styles.dropdownBox]}>
+          {icon}
           <SystemPicker {...props} />
         </View>
       )}
@@ -73,7 +81,7 @@ export function PickerField<Value>({ hint, ...props }: ChoiceProps<Value> & { hi
 }
 
 const styles = StyleSheet.create({
-  dropdownBox: { paddingHorizontal: spacing.sm, overflow: 'hidden' },
+  dropdownBox: { paddingStart: spacing.md, paddingEnd: spacing.sm, overflow: 'hidden' },
   dropdown: {
     flex: 1,
     minWidth: 0,

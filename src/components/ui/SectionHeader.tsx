@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { SpacedRow } from './Stack';
+import { Touchable } from './Touchable';
 
 interface SectionHeaderProps {
   title: string;
   summary?: string;
+  link?: { label: string; onPress: () => void };
 }
 
-export function SectionHeader({ title, summary }: SectionHeaderProps): ReactNode {
+export function SectionHeader({ title, summary, link }: SectionHeaderProps): ReactNode {
   return (
     <SpacedRow style={styles.header}>
       <AppText role="heading" variant="heading" style={styles.title}>
@@ -19,6 +21,13 @@ export function SectionHeader({ title, summary }: SectionHeaderProps): ReactNode
         <AppText variant="caption" color="secondaryText">
           {summary}
         </AppText>
+      )}
+      {link && (
+        <Touchable onPress={() => link.onPress()} hitSlop={spacing.lg}>
+          <AppText variant="control" color="accent">
+            {link.label}
+          </AppText>
+        </Touchable>
       )}
     </SpacedRow>
   );

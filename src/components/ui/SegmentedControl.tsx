@@ -4,38 +4,26 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
-import { Touchable } from './Touchable';
+import { RadioGroup } from './RadioGroup';
 
 const TRACK_PADDING = 3;
 
 /** Segments share one line, and wrap if long labels or a large font need the room. */
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...props}
       style={[styles.track, { backgroundColor: colors.inset, borderColor: colors.border }]}
-    >
-      {options.map((option, index) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}>
-              <AppText variant="control" color={isSelected ? 'text' : 'secondaryText'} isCentered>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+      targetStyle={styles.target}
+      renderOption={(label, isSelected) => (
+        <View style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}>
+          <AppText variant="control" color={isSelected ? 'text' : 'secondaryText'} isCentered>
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
   );
 }
 

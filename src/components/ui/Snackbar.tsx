@@ -1,14 +1,17 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const ENTRY_DURATION_MS = 180;
 const VISIBLE_DURATION_MS = 5000;
 const ACTION_VISIBLE_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 68;
+/** Clears the tab bar and a pinned footer. */
+const BOTTOM_CLEARANCE = 80;
 
 export interface SnackbarContent {
   message: string;
@@ -37,26 +40,29 @@ function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () =>
   }, [content, onHide]);
 
   return (
-    <View
-      style={[styles.snackbar, { backgroundColor: colors.text, bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+    <Animated.View
+      entering={FadeInDown.duration(ENTRY_DURATION_MS)}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
     >
-      <AppText color="background" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            onHide();
-            action.onPress();
-          }}
-        >
-          <AppText variant="label" color="background">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
-    </View>
+      <View style={[styles.snackbar, { backgroundColor: colors.text }]}>
+        <AppText color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          >
+            <AppText variant="label" color="background">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
   );
 }
 
@@ -79,10 +85,13 @@ export function useSnackbar(): ShowSnackbar {
 }
 
 const styles = StyleSheet.create({
-  snackbar: {
+  container: {
+    ...CONTENT_COLUMN,
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { IconTile, type IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 
 interface StatusMessageProps {
@@ -19,11 +19,23 @@ interface StatusMessageProps {
 }
 
 /** A centered message in place of content, as for an empty list. */
-export function StatusMessage({ icon, tone, title, message, children }: StatusMessageProps): ReactNode {
+export function StatusMessage({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  children,
+}: StatusMessageProps): ReactNode {
+  const { colors } = useTheme();
+  const fill = colors[`${tone}Fill`];
   return (
-    <Column style={styles.container}>
-      <IconTile name={icon} tone={tone} size={56} />
-      <Column gap="xs">
+    <Column gap="lg" style={styles.container}>
+      <View style={[styles.ring, { borderColor: fill }]}>
+        <View style={[styles.disc, { backgroundColor: fill }]}>
+          <Icon name={icon} color={tone} size={32} />
+        </View>
+      </View>
+      <Column gap="xs" style={styles.text}>
         <AppText variant="heading" isCentered>
           {title}
         </AppText>
@@ -33,7 +45,7 @@ export function StatusMessage({ icon, tone, title, message, children }: StatusMe
           </AppText>
         )}
       </Column>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </Column>
   );
 }
@@ -69,4 +81,8 @@ export function QueryStatus({ query }: QueryStatusProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  ring: { padding: spacing.sm, borderWidth: 2, borderRadius: radius.pill },
+  disc: { padding: spacing.lg, borderRadius: radius.pill },
+  text: { maxWidth: 320 },
+  action: { minWidth: 208 },
 });

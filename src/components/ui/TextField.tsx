@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useFormatter } from '@/hooks/use-formatter';
 import { FONT_FAMILY, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -19,6 +20,8 @@ interface TextFieldProps<Input extends FieldValues, Output> extends Pick<
   size?: 'body' | 'metric' | 'title';
   /** For a field too narrow for a sentence. The form then shows the message under the whole row. */
   isErrorTextHidden?: boolean;
+  /** Gives the keyboard a Next key. */
+  onNext?: () => void;
 }
 
 export function TextField<Input extends FieldValues, Output>({
@@ -30,6 +33,7 @@ export function TextField<Input extends FieldValues, Output>({
   suffix,
   size = 'body',
   isErrorTextHidden,
+  onNext,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
   const { colors } = useTheme();
@@ -58,6 +62,7 @@ export function TextField<Input extends FieldValues, Output>({
           onBlur={() => setIsFocused(false)}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, { fontSize, fontWeight, color: colors.text }]}
+          {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...inputProps}
         />
         {suffix && (
@@ -75,6 +80,14 @@ export function NumberField<Input extends FieldValues, Output>(
   props: TextFieldProps<Input, Output>,
 ): ReactNode {
   return <TextField inputMode="decimal" size="metric" {...props} />;
+}
+
+/** A number field for dollars. */
+export function MoneyField<Input extends FieldValues, Output>(
+  props: TextFieldProps<Input, Output>,
+): ReactNode {
+  const { formatMoneyInput } = useFormatter();
+  return <NumberField prefix="$" placeholder={formatMoneyInput(0)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -58,3 +58,9 @@ test.each([
 
   expect(result.success).toBe(isValid);
 });
+
+test('does not list the years up to a saved rate in the far future', () => {
+  const customRates = { 9999: [{ effectiveDate: '9999-01-01', centsPerMile: 70 }] };
+
+  expect(listTaxYears('2025', customRates, 0)).toEqual(['9999', '2026', '2025', '2024']);
+});

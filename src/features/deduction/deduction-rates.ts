@@ -69,10 +69,15 @@ export function getCentsPerMile(date: LocalDate, customRates: RatesByYear): numb
   return rates.findLast((rate) => rate.effectiveDate <= date)?.centsPerMile ?? DEFAULT_CENTS_PER_MILE;
 }
 
+/** A restored file can hold any four-digit year, and the years up to it are not listed. */
+const MIN_CONSECUTIVE_YEAR = 2000;
+
 /** Newest first: from `currentYear` back to the earliest year with an IRS or saved rate, then `extraCount` more. */
 export function listTaxYears(currentYear: string, customRates: RatesByYear, extraCount: number): string[] {
-  const years = [currentYear, ...Object.keys({ ...IRS_RATES, ...customRates })].map(Number);
-  const lastYear = Math.max(...years);
-  const length = lastYear - Math.min(...years) + 1 + extraCount;
-  return Array.from({ length }, (_, index) => String(lastYear - index));
+  const knownYears = [currentYear, ...Object.keys({ ...IRS_RATES, ...customRates })];
+  const firstYear = Math.max(MIN_CONSECUTIVE_YEAR, Math.min(...knownYears.map(Number))) - extraCount;
+  const years = Array.from({ length: Number(currentYear) - firstYear + 1 }, (_, index) =>
+    String(firstYear + index),
+  );
+  return [...new Set([...years, ...knownYears])].sort().reverse();
 }

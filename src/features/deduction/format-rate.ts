@@ -20,6 +20,6 @@ export function formatRatePeriod(
   const lastDay = nextRate
     ? dayjs(nextRate.effectiveDate).subtract(1, 'day')
     : dayjs(rate.effectiveDate).endOf('year');
-  const pattern = t('deduction.dayPattern');
+  const pattern = t('dates.shortPattern');
   return `${formatDate(rate.effectiveDate, pattern)} – ${formatDate(lastDay.valueOf(), pattern)}`;
 }

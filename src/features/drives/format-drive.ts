@@ -44,5 +44,9 @@ export function formatDuration(durationMs: number, t: TFunction): string {
   const totalMinutes = Math.round(durationMs / MS_PER_MINUTE);
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  return hours === 0 ? t('units.minutes', { minutes }) : t('drives.hoursAndMinutes', { hours, minutes });
+  const parts = [
+    hours > 0 && t('units.hours', { hours }),
+    (minutes > 0 || hours === 0) && t('units.minutes', { minutes }),
+  ];
+  return parts.filter(Boolean).join(' ');
 }

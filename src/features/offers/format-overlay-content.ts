@@ -34,6 +34,15 @@ export function formatOverlayContent(offer: Offer, formatter: Formatter): Overla
   };
 }
 
+/** Readings that are not stored cannot merge, so the ID comes from the card's values and a dismissal holds. */
+export function formatUnsavedOverlay(offer: Offer, formatter: Formatter): OverlayContent {
+  return {
+    ...formatOverlayContent(offer, formatter),
+    offerId: `unsaved-${offer.platform}-${offer.payoutCents}-${offer.miles}`,
+    afterCosts: formatter.t('offers.notSaved'),
+  };
+}
+
 const EXAMPLE_VALUES = { payoutCents: 1200, miles: 8, minutes: 20 };
 
 /** The overlay for an example offer under the driver's own criteria. It is never stored. */

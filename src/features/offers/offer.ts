@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { GIG_PLATFORMS } from '@/services/offer-reader';
 
-export const VERDICTS = ['accept', 'borderline', 'decline', 'incomplete'] as const;
+export const COMPLETE_VERDICTS = ['accept', 'borderline', 'decline'] as const;
+export const VERDICTS = [...COMPLETE_VERDICTS, 'incomplete'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export const DECISIONS = ['accepted', 'declined', 'unknown'] as const;

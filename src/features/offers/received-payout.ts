@@ -4,6 +4,7 @@ import { createMoneySchema } from '@/forms/field-schemas';
 import type { Formatter } from '@/i18n/formatter';
 import type { Services } from '@/services/services';
 import type { Offer } from './offer';
+import { updateOffer } from './offer-repository';
 
 export interface ReceivedPayout {
   /** Includes `tipsCents`. */
@@ -42,7 +43,10 @@ export function createPayoutFormSchema(
     .transform(({ totalCents, tipsCents }) => (totalCents === null ? null : { totalCents, tipsCents }));
 }
 
-/** Creates or updates `offer`'s one earning. An update keeps the earning's platform, note and drive links. */
+/**
+ * Creates or updates `offer`'s one earning. An update keeps the earning's platform, note and drive links. An
+ * offer with no decision becomes accepted. Call it inside a transaction.
+ */
 export function saveReceivedPayout(
   { database, createId }: Pick<Services, 'database' | 'createId'>,
   offer: Offer,
@@ -57,4 +61,5 @@ export function saveReceivedPayout(
     note: null,
   };
   saveEarning(database, { ...earning, amountCents: totalCents - tipsCents, tipsCents });
+  if (offer.decision === 'unknown') updateOffer(database, offer.id, { decision: 'accepted' });
 }

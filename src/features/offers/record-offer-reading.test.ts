@@ -1,3 +1,4 @@
+import { failNextDatabaseCall } from '@tests/support/database-faults';
 import { sendReading } from '@tests/support/offer-readings';
 import { setPremiumStatus, startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
 import { getOfferPage, updateOffer } from './offer-repository';
@@ -9,7 +10,7 @@ beforeEach(async () => {
   app = await startReaderRuntime();
 });
 
-const listOffers = () => getOfferPage(app.services.database, null, null).offers;
+const listOffers = () => getOfferPage(app.services.database, null, null).records;
 const getOverlay = () => app.services.offerReader.overlay.get();
 const sendReadingAt = (seconds, values = {}) =>
   sendReading(app, { seenAtMs: Date.now() + seconds * 1000, ...values });
@@ -178,4 +179,26 @@ test('acknowledges a reading from a disabled platform without logging it', async
 
   expect(app.services.offerReader.completedReadingIds).toEqual([7]);
   expect(listOffers()).toEqual([]);
+});
+
+describe('on a full disk', () => {
+  async function sendUnsavedReadingAt(seconds) {
+    failNextDatabaseCall(app, 'runSync');
+    await expect(sendReadingAt(seconds)).rejects.toThrow('disk I/O error');
+  }
+
+  test('the overlay has the verdict and says that the offer is not logged', async () => {
+    await sendUnsavedReadingAt(0);
+
+    expect(getOverlay()).toMatchObject({ title: 'Accept', afterCosts: 'Not logged: storage is full' });
+  });
+
+  test('the overlay keeps its offer id across readings of one card', async () => {
+    await sendUnsavedReadingAt(0);
+    const { offerId } = getOverlay();
+
+    await sendUnsavedReadingAt(1);
+
+    expect(getOverlay().offerId).toBe(offerId);
+  });
 });

@@ -4,7 +4,7 @@ import type { OfferReading } from '@/services/offer-reader';
 import { selectFormatter } from '@/store/preferences-slice';
 import type { AppThunk } from '@/store/types';
 import { createOffer } from './create-offer';
-import { formatOverlayContent } from './format-overlay-content';
+import { formatOverlayContent, formatUnsavedOverlay } from './format-overlay-content';
 import { isSameOffer, MERGE_WINDOW_MS, mergeOfferReading } from './merge-offer-reading';
 import { offerApi } from './offer-api';
 import { listOffersSeenSince, saveOffer } from './offer-repository';
@@ -28,10 +28,20 @@ export function recordOfferReading(reading: OfferReading): AppThunk {
     const offer = storedOffer
       ? mergeOfferReading(storedOffer, reading)
       : createOffer(createId(), reading, selectCriteria(state));
-    saveOffer(database, offer);
 
-    const overlay = selectHasPremium(state) ? formatOverlayContent(offer, selectFormatter(state)) : null;
-    offerReader?.completeReading(reading.readingId, overlay);
+    function completeReading(formatOverlay: typeof formatOverlayContent): void {
+      const overlay = selectHasPremium(state) ? formatOverlay(offer, selectFormatter(state)) : null;
+      offerReader?.completeReading(reading.readingId, overlay);
+    }
+
+    try {
+      saveOffer(database, offer);
+    } catch (error) {
+      // The driver needs the verdict even if storage is full.
+      completeReading(formatUnsavedOverlay);
+      throw error;
+    }
+    completeReading(formatOverlayContent);
 
     // A visible card is read every second, and most of those readings only move lastSeenAtMs.
     const isUnchanged =

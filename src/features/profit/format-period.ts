@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { formatMonth } from '@/i18n/format-record';
 import type { Formatter } from '@/i18n/formatter';
 import type { PeriodUnit } from '@/units/period';
 import type { LocalDate } from '@/units/time';
@@ -15,15 +16,13 @@ export interface ChartPoint {
   axisLabel: string | null;
 }
 
-export function formatPeriod(
-  { unit, range }: Period,
-  today: LocalDate,
-  { t, formatDate, formatDay }: Formatter,
-): string {
+export function formatPeriod({ unit, range }: Period, today: LocalDate, formatter: Formatter): string {
+  const { t, formatDate, formatDay } = formatter;
   const { firstDate, lastDate } = range;
   if (unit === 'day') return formatDay(firstDate, today);
-  if (unit !== 'week') return formatDate(firstDate, unit === 'month' ? 'MMMM YYYY' : 'YYYY');
-  const shortPattern = t('profit.shortDatePattern');
+  if (unit === 'month') return formatMonth(firstDate, formatter);
+  if (unit === 'year') return formatDate(firstDate, 'YYYY');
+  const shortPattern = t('dates.shortPattern');
   const isThisYear = lastDate.slice(0, 4) >= today.slice(0, 4);
   return `${formatDate(firstDate, shortPattern)} – ${formatDate(lastDate, isThisYear ? shortPattern : undefined)}`;
 }

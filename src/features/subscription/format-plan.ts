@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { BillingPeriod, Plan } from '@/services/billing';
 
-export function formatDuration({ count, unit }: BillingPeriod, t: TFunction): string {
+export function formatBillingPeriod({ count, unit }: BillingPeriod, t: TFunction): string {
   return t(`subscription.durations.${unit}`, { count });
 }
 
@@ -14,6 +14,6 @@ export function formatRecurrence({ count, unit }: BillingPeriod, t: TFunction): 
 export function formatCharge({ price, period, trialPeriod }: Plan, t: TFunction): string {
   const values = { price, recurrence: formatRecurrence(period, t) };
   return trialPeriod
-    ? t('subscription.plan.trialCharge', { ...values, duration: formatDuration(trialPeriod, t) })
+    ? t('subscription.plan.trialCharge', { ...values, duration: formatBillingPeriod(trialPeriod, t) })
     : t('subscription.plan.charge', values);
 }

@@ -4,7 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
+import type { Database } from '@/database/database';
 import type { OfferReader } from '../offer-reader';
 import type { Services } from '../services';
 import { createDeviceBilling } from './billing';
@@ -20,8 +21,13 @@ import { createDevicePdf } from './pdf';
 import { createDeviceSharing } from './sharing';
 
 export function createDeviceServices(): Services {
+  let database: Database | undefined;
   return {
-    database: openDatabaseSync('worthmile.db'),
+    operatingSystem: Platform.OS === 'ios' ? 'ios' : 'android',
+    // Opened on first use, so that a failure reaches the start-up error screen and can be retried.
+    get database() {
+      return (database ??= openDatabaseSync('worthmile.db'));
+    },
     stateStorage: AsyncStorage,
     offerReader: requireOptionalNativeModule<OfferReader>('OfferReader'),
     location: createDeviceLocation(),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/Button';
 import { Explainer } from '@/components/ui/Explainer';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useBusyTask } from '@/hooks/use-busy-task';
@@ -27,13 +27,7 @@ export function DeleteDataScreen(): ReactNode {
       footer={
         <>
           <ExportButton label={t('backup.delete.exportFirst')} />
-          <Button
-            variant="destructive"
-            icon="trash-outline"
-            label={t('backup.delete.title')}
-            isBusy={isBusy}
-            onPress={deleteData}
-          />
+          <DeleteButton label={t('backup.delete.title')} isBusy={isBusy} onPress={deleteData} />
         </>
       }
     >

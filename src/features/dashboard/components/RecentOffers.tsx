@@ -15,19 +15,22 @@ export function RecentOffers(): ReactNode {
   const query = useListRecentOffersQuery(undefined, useFocusedQueryOptions());
   const offers = query.data;
   if (!offers) return <QueryStatus query={query} />;
+
+  const allOffersLink = {
+    label: t('dashboard.allOffers'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Offers' }),
+  };
   return (
     <>
-      <SectionHeader title={t('dashboard.recentOffers')} />
+      <SectionHeader
+        title={t('dashboard.recentOffers')}
+        link={offers.length > 0 ? allOffersLink : undefined}
+      />
       <ListCard>
         {offers.map((offer) => (
           <OfferRow key={offer.id} offer={offer} isCompact />
         ))}
-        {offers.length > 0 ? (
-          <LinkRow
-            title={t('dashboard.allOffers')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Offers' })}
-          />
-        ) : (
+        {offers.length === 0 && (
           <LinkRow
             icon="calculator-outline"
             title={t('offers.empty.title')}

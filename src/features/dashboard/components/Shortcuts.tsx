@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 
 const SHORTCUTS = [
-  { screen: 'EarningForm', icon: 'add-circle-outline', labelKey: 'dashboard.addEarnings' },
-  { screen: 'ExpenseForm', icon: 'receipt-outline', labelKey: 'dashboard.addExpense' },
+  { screen: 'EarningForm', icon: 'add-circle-outline', labelKey: 'earnings.add' },
+  { screen: 'ExpenseForm', icon: 'receipt-outline', labelKey: 'expenses.add' },
 ] as const;
 
 /** Each button is as wide as its label needs, and they stack rather than wrap a label. */

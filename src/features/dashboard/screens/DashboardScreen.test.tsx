@@ -97,3 +97,11 @@ test('saving a reading from the odometer banner removes the banner', async () =>
   expect(screen.getByText('Set up offer reading')).toBeVisible();
   expect(screen.queryByText(/Add a reading|more notice/)).toBeNull();
 });
+
+test('opens the manual check from the header', async () => {
+  await renderApp();
+
+  await pressButton('Check an offer');
+
+  expect(screen.getByLabelText('Payout')).toBeVisible();
+});

@@ -18,18 +18,25 @@ export function DashboardScreen(): ReactNode {
     <TabScreen
       title={t('common.appName')}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            icon="calculator-outline"
+            label={t('offers.check.title')}
+            onPress={() => navigation.navigate('CheckOffer')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <ScrollView contentContainerStyle={screenStyles.content}>
         <DashboardSummaryCard />
-        <DashboardBanners />
-        <TrackingCard />
         <NoDrivesNotice />
+        <TrackingCard />
+        <DashboardBanners />
         <Shortcuts />
         <RecentOffers />
       </ScrollView>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { NumberField } from '@/components/ui/TextField';
+import { MoneyField } from '@/components/ui/TextField';
 import type { DeductionRate } from '../deduction-rates';
 import type { RateInput } from '../rate-form-schema';
 
@@ -15,10 +15,10 @@ export function RateFields({
 }): ReactNode {
   const { t } = useTranslation();
   const { field: hasChange } = useController({ control, name: 'hasChange' });
-  const rateProps = { control, prefix: '$', suffix: `/${t('units.mi.symbol')}` };
+  const rateProps = { control, suffix: `/${t('units.mi.symbol')}` };
   return (
     <Card>
-      <NumberField
+      <MoneyField
         {...rateProps}
         name="rate"
         size="title"
@@ -27,7 +27,7 @@ export function RateFields({
       <SwitchRow title={t('deduction.form.hasChange')} isOn={hasChange.value} onChange={hasChange.onChange} />
       {hasChange.value && (
         <>
-          <NumberField
+          <MoneyField
             {...rateProps}
             name="changedRate"
             size="title"

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   pickDateTime,
   pressButton,
@@ -143,4 +144,14 @@ test('a rate is per mile when distances show in kilometers', async () => {
   await saveRate('2027', '0.78');
 
   expect(getCustomRates(app)[2027][0].centsPerMile).toBe(78);
+});
+
+test('links an unconfirmed year to the IRS', async () => {
+  await openRates();
+  await pressButton(/^2027/);
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+  await pressButton('Look it up at irs.gov');
+
+  expect(openURL).toHaveBeenCalledWith('https://www.irs.gov/tax-professionals/standard-mileage-rates');
 });

@@ -32,12 +32,14 @@ export function DeductionRatesScreen(): ReactNode {
           <YearRow key={year} year={year} customRates={customRates} />
         ))}
       </ListCard>
-      <Footnote>{t('deduction.rule')}</Footnote>
+
       <Button
         variant="text"
         label={t('deduction.showEarlierYear')}
         onPress={() => setExtraYearCount(extraYearCount + 1)}
       />
+      <Footnote>{t('deduction.rule')}</Footnote>
+      <Footnote>{t('deduction.coveredCosts')}</Footnote>
     </ScrollScreen>
   );
 }

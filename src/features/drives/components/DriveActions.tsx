@@ -19,12 +19,12 @@ export function DriveActions({ drive }: { drive: Drive }): ReactNode {
 
   return (
     <Columns gap="sm">
+      <Button variant="secondary" icon="cut-outline" label={t('drives.split.open')} onPress={openSplit} />
       <Button
         icon="create-outline"
         label={t('common.edit')}
         onPress={() => navigation.navigate('DriveForm', { driveId: drive.id })}
       />
-      <Button variant="secondary" icon="cut-outline" label={t('drives.split.open')} onPress={openSplit} />
     </Columns>
   );
 }

@@ -2,41 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
-import { Touchable } from '@/components/ui/Touchable';
+import { ChipGroup, DisclosureChip } from '@/components/ui/ChipGroup';
 import { createVehicleOptions, type Vehicle } from '@/features/vehicles/vehicle';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/metrics';
 import type { DriveMode } from '../drive';
 import type { DriveFilter } from '../drive-list';
-
-interface DisclosureChipProps {
-  label: string;
-  isActive: boolean;
-  isOpen: boolean;
-  onPress: () => void;
-}
-
-function DisclosureChip({ label, isActive, isOpen, onPress }: DisclosureChipProps): ReactNode {
-  const { colors } = useTheme();
-  const color = isActive ? 'accent' : 'text';
-  const surface = { backgroundColor: colors.card, borderColor: isActive ? colors.accent : colors.border };
-  return (
-    <Touchable aria-expanded={isOpen} onPress={onPress} style={styles.chipTarget}>
-      <Row gap="xs" style={[styles.chip, surface]}>
-        <AppText variant="caption" color={color} numberOfLines={1}>
-          {label}
-        </AppText>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={color} size={14} />
-      </Row>
-    </Touchable>
-  );
-}
 
 interface DriveFiltersProps {
   vehicles: Vehicle[];
@@ -98,12 +70,5 @@ export function DriveFilters({ vehicles, filter, onChange }: DriveFiltersProps):
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  chipTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
-  chip: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-  },
   menu: { paddingVertical: spacing.xs, gap: 0 },
 });

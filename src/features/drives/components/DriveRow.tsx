@@ -65,15 +65,20 @@ function DriveDetails({ drive }: { drive: Drive }): ReactNode {
   );
 }
 
-export const DriveRow = memo(function DriveRow({ drive }: { drive: Drive }): ReactNode {
+interface DriveRowProps {
+  drive: Drive;
+  /** The screen that a press opens. */
+  screen?: 'DriveDetail' | 'DriveForm';
+}
+
+export const DriveRow = memo(function DriveRow({ drive, screen = 'DriveDetail' }: DriveRowProps): ReactNode {
   const navigation = useNavigation();
   const { t, formatDistance, formatTime } = useFormatter();
   const { icon, tone } = CATEGORY_APPEARANCE[drive.category];
-  // No-break spaces keep "6:43 PM" on one line when the title wraps.
-  const time = formatTime(drive.startAtMs).replaceAll(' ', '\u00a0');
+  const time = formatTime(drive.startAtMs);
 
   return (
-    <Touchable onPress={() => navigation.navigate('DriveDetail', { driveId: drive.id })} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate(screen, { driveId: drive.id })} style={styles.row}>
       <IconTile name={icon} tone={tone} />
       <View style={styles.lines}>
         <SpacedRow gap="sm" style={styles.title}>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { Control } from 'react-hook-form';
 import { useOdometerSave } from '@/features/vehicles/hooks/use-odometer-save';
 import { useDiscardGuard } from '@/forms/use-discard-guard';
+import { useRevalidation } from '@/forms/use-revalidation';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Drive } from '../drive';
@@ -23,11 +24,10 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
   const save = useOdometerSave();
   const confirmOverlap = useOverlapConfirmation();
   const [saveChanges] = useSaveDriveChangesMutation();
-  const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } = useSchemaForm(
-    createDriveFormSchema(formatter, drive),
-    formatDriveInput(drive, formatter),
-  );
-  const closeForm = useDiscardGuard(formState.isDirty);
+  const form = useSchemaForm(createDriveFormSchema(formatter, drive), formatDriveInput(drive, formatter));
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = form;
+  useRevalidation(form, { sourceName: 'odoStart', targetName: 'odoEnd' });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
 
   useEffect(() => {
     let previousStartAtMs = getValues('startAtMs');
@@ -47,18 +47,11 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
     });
   }, [getValues, setValue, subscribe]);
 
-  // The end reading's error depends on the start reading.
-  useEffect(
-    () =>
-      subscribe({ name: 'odoStart', formState: { values: true }, callback: () => void trigger('odoEnd') }),
-    [subscribe, trigger],
-  );
-
   const saveDrive = handleSubmit(async (changes) => {
     const hasNewSpan = 'startAtMs' in changes || 'endAtMs' in changes || 'vehicleId' in changes;
     if (hasNewSpan && !(await confirmOverlap(applyDriveChanges(drive, changes)))) return;
     if (await save((isLowerConfirmed) => saveChanges({ drive, changes, isLowerConfirmed }).unwrap()))
-      closeForm();
+      leaveScreen();
   });
 
   return { control, saveDrive };

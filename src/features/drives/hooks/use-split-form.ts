@@ -36,7 +36,7 @@ export function useSplitForm(drive: Drive, hasRoute: boolean): SplitForm {
     firstCategory: drive.category,
     secondCategory: drive.category,
   });
-  const closeForm = useDiscardGuard(formState.isDirty);
+  const leaveScreen = useDiscardGuard(formState.isDirty);
   const values = schema.safeParse(useWatch({ control })).data;
   const progressQuery = useGetRouteProgressQuery(
     { driveId: drive.id, timestampMs: useWatch({ control, name: 'splitAtMs' }) },
@@ -53,7 +53,7 @@ export function useSplitForm(drive: Drive, hasRoute: boolean): SplitForm {
   const saveSplit = handleSubmit(async () => {
     if (!split || !(await save(() => storeSplit({ driveId: drive.id, split }).unwrap()))) return;
     showSnackbar({ message: formatter.t('drives.split.done') });
-    closeForm();
+    leaveScreen();
   });
 
   return { control, parts: split && splitDrive(drive, split), hasEmptyPart, saveSplit };

@@ -32,7 +32,7 @@ test('links an earning without marking the drive as edited', async () => {
     }),
   );
 
-  await pickOption('Linked earnings', '$14.00 · Lyft · Today, 9:25 AM');
+  await pickOption('Linked earnings', '$14.00 · Lyft · Today, 9:25\u00a0AM');
 
   expect(listStoredDrives(app)).toMatchObject([{ earningId: 'earning', status: 'finished' }]);
 });

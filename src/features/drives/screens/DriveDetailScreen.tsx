@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/SectionHeader';
@@ -77,14 +77,7 @@ function DeleteDriveButton({ driveId }: { driveId: string }): ReactNode {
     });
   }
 
-  return (
-    <Button
-      variant="destructive"
-      icon="trash-outline"
-      label={t('drives.detail.delete')}
-      onPress={removeDrive}
-    />
-  );
+  return <DeleteButton label={t('drives.detail.delete')} onPress={removeDrive} />;
 }
 
 export function DriveDetailScreen({ route }: StaticScreenProps<{ driveId: string }>): ReactNode {
@@ -96,15 +89,15 @@ export function DriveDetailScreen({ route }: StaticScreenProps<{ driveId: string
   const isRecording = drive.status === 'recording';
 
   return (
-    <ScrollScreen footer={!isRecording && <DeleteDriveButton driveId={drive.id} />}>
+    <ScrollScreen pinnedAction={!isRecording && <DriveActions drive={drive} />}>
       <DriveSummaryCard drive={drive} />
       <RouteCard drive={drive} />
       {isRecording ? (
         <Footnote>{t('drives.detail.recordingNote')}</Footnote>
       ) : (
         <>
-          <DriveActions drive={drive} />
           <QuickEditCard drive={drive} />
+          <DeleteDriveButton driveId={drive.id} />
         </>
       )}
     </ScrollScreen>

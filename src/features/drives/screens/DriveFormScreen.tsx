@@ -4,8 +4,8 @@ import { Controller } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
-import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/SectionHeader';
 import { QueryStatus } from '@/components/ui/StatusMessage';
@@ -26,16 +26,17 @@ import { useDriveForm } from '../hooks/use-drive-form';
 export interface DriveFormParams {
   driveId?: string;
   times?: { startAtMs: number; endAtMs: number };
+  /** The driver tapped Start, which cannot record without location. */
+  isLocationMissing?: boolean;
 }
 
-interface DriveFormProps {
-  times: DriveFormParams['times'];
+interface DriveFormProps extends Omit<DriveFormParams, 'driveId'> {
   storedDrive: Drive | undefined;
   /** The default vehicle is first. */
   vehicles: Vehicle[];
 }
 
-function DriveForm({ storedDrive, times, vehicles }: DriveFormProps): ReactNode {
+function DriveForm({ storedDrive, vehicles, times, isLocationMissing }: DriveFormProps): ReactNode {
   const { t, distanceUnit } = useFormatter();
   const { createId } = useServices();
   const [drive] = useState(
@@ -54,77 +55,79 @@ function DriveForm({ storedDrive, times, vehicles }: DriveFormProps): ReactNode 
     vehicles.filter(({ id, isArchived }) => !isArchived || id === drive.vehicleId),
   );
 
+  // The tracker reopens a drive that timed out if later points show that it continued.
+  const pinnedAction =
+    storedDrive?.status === 'recording' ? (
+      <Footnote>{t('drives.detail.recordingNote')}</Footnote>
+    ) : (
+      <Button label={t('common.save')} onPress={saveDrive} />
+    );
+
   return (
-    <>
-      <ScrollScreen>
-        <Card>
-          <NumberField
-            control={control}
-            name="distanceMiles"
-            size="title"
-            label={t('drives.form.distance')}
-            suffix={t(`units.${distanceUnit}.symbol`)}
-            autoFocus={!storedDrive}
-          />
-          <Controller
-            control={control}
-            name="category"
-            render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
-          />
-        </Card>
-        <Card>
-          <DateTimeField control={control} name="startAtMs" label={t('drives.form.started')} />
-          <TextField
-            control={control}
-            name="startAddress"
-            label={t('drives.form.startAddress')}
-            placeholder={startPlaceholder}
-            autoCapitalize="words"
-          />
-          <DateTimeField control={control} name="endAtMs" label={t('drives.form.ended')} />
-          <TextField
-            control={control}
-            name="endAddress"
-            label={t('drives.form.endAddress')}
-            placeholder={endPlaceholder}
-            autoCapitalize="words"
-          />
-        </Card>
-        <Card>
-          <Controller
-            control={control}
-            name="vehicleId"
-            render={({ field }) => (
-              <PickerField
-                label={t('drives.vehicle')}
-                options={vehicleOptions}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <OdometerFields control={control} drive={drive} />
-          <TextField control={control} name="note" label={t('common.note')} multiline />
-        </Card>
-      </ScrollScreen>
-      <PinnedFooter>
-        {/* The tracker reopens a drive that timed out if later points show that it continued. */}
-        {storedDrive?.status === 'recording' ? (
-          <Footnote>{t('drives.detail.recordingNote')}</Footnote>
-        ) : (
-          <Button label={t('common.save')} onPress={saveDrive} />
-        )}
-      </PinnedFooter>
-    </>
+    <ScrollScreen pinnedAction={pinnedAction}>
+      {isLocationMissing && (
+        <Notice icon="location-outline" tone="warning" message={t('drives.form.noLocation')} />
+      )}
+      <Card>
+        <NumberField
+          control={control}
+          name="distanceMiles"
+          size="title"
+          placeholder="0"
+          label={t('drives.form.distance')}
+          suffix={t(`units.${distanceUnit}.symbol`)}
+          autoFocus={!storedDrive}
+        />
+        <Controller
+          control={control}
+          name="category"
+          render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
+        />
+      </Card>
+      <Card>
+        <DateTimeField control={control} name="startAtMs" label={t('drives.form.started')} />
+        <TextField
+          control={control}
+          name="startAddress"
+          label={t('drives.form.startAddress')}
+          placeholder={startPlaceholder}
+          autoCapitalize="words"
+        />
+        <DateTimeField control={control} name="endAtMs" label={t('drives.form.ended')} />
+        <TextField
+          control={control}
+          name="endAddress"
+          label={t('drives.form.endAddress')}
+          placeholder={endPlaceholder}
+          autoCapitalize="words"
+        />
+      </Card>
+      <Card>
+        <Controller
+          control={control}
+          name="vehicleId"
+          render={({ field }) => (
+            <PickerField
+              label={t('drives.vehicle')}
+              options={vehicleOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <OdometerFields control={control} drive={drive} />
+        <TextField control={control} name="note" label={t('common.note')} multiline />
+      </Card>
+    </ScrollScreen>
   );
 }
 
 export function DriveFormScreen({ route }: { route: { params?: DriveFormParams } }): ReactNode {
-  const { driveId, times } = route.params ?? {};
+  const { driveId, ...options } = route.params ?? {};
   const driveQuery = useGetDriveQuery(driveId ?? skipToken);
   const vehiclesQuery = useListVehiclesQuery();
   useLeaveWhenDeleted(driveQuery.data);
   if (driveId && !driveQuery.data) return <QueryStatus query={driveQuery} />;
   if (!vehiclesQuery.data) return <QueryStatus query={vehiclesQuery} />;
-  return <DriveForm storedDrive={driveQuery.data ?? undefined} times={times} vehicles={vehiclesQuery.data} />;
+  return <DriveForm storedDrive={driveQuery.data ?? undefined} vehicles={vehiclesQuery.data} {...options} />;
 }

@@ -37,7 +37,7 @@ export function DrivesScreen({ header }: { header: ReactNode }): ReactNode {
         <>
           <IconButton
             icon="document-text-outline"
-            label={t('drives.reports')}
+            label={t('reports.title')}
             onPress={() => navigation.navigate('Reports')}
           />
           <IconButton icon="add" variant="primary" label={t('drives.add')} onPress={openDriveForm} />

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldError } from '@/components/ui/Field';
-import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { QueryStatus, StatusMessage } from '@/components/ui/StatusMessage';
 import { NumberField } from '@/components/ui/TextField';
@@ -27,48 +26,45 @@ function SplitForm({ storedDrive, hasRoute }: { storedDrive: Drive; hasRoute: bo
   const isOvernight = getLocalDate(endAtMs) !== getLocalDate(drive.startAtMs);
 
   return (
-    <>
-      <ScrollScreen>
-        <Card>
-          <DateTimeField
+    <ScrollScreen
+      pinnedAction={<Button icon="cut-outline" label={t('drives.split.save')} onPress={saveSplit} />}
+    >
+      <Card>
+        <DateTimeField
+          control={control}
+          name="splitAtMs"
+          modes={isOvernight ? ['date', 'time'] : ['time']}
+          label={t('drives.split.at')}
+          hint={t('drives.split.original', {
+            distance: formatDistance(drive.distanceMiles),
+            start: formatTime(drive.startAtMs),
+            end: formatTime(endAtMs),
+          })}
+        />
+        {hasEmptyPart && <FieldError message={t('drives.split.emptyPart')} />}
+        {!hasRoute && (
+          <NumberField
             control={control}
-            name="splitAtMs"
-            modes={isOvernight ? ['date', 'time'] : ['time']}
-            label={t('drives.split.at')}
-            hint={t('drives.split.original', {
-              distance: formatDistance(drive.distanceMiles),
-              start: formatTime(drive.startAtMs),
-              end: formatTime(endAtMs),
-            })}
-          />
-          {hasEmptyPart && <FieldError message={t('drives.split.emptyPart')} />}
-          {!hasRoute && (
-            <NumberField
-              control={control}
-              name="firstMiles"
-              label={t('drives.split.firstDistance')}
-              hint={t('drives.split.noRoute')}
-              suffix={t(`units.${distanceUnit}.symbol`)}
-            />
-          )}
-        </Card>
-        {parts ? (
-          <>
-            <SplitPartCard control={control} order="first" part={parts[0]} />
-            <SplitPartCard control={control} order="second" part={parts[1]} />
-          </>
-        ) : (
-          <StatusMessage
-            icon="cut-outline"
-            title={t('drives.split.previewTitle')}
-            message={t('drives.split.previewMessage')}
+            name="firstMiles"
+            label={t('drives.split.firstDistance')}
+            hint={t('drives.split.noRoute')}
+            suffix={t(`units.${distanceUnit}.symbol`)}
           />
         )}
-      </ScrollScreen>
-      <PinnedFooter>
-        <Button icon="cut-outline" label={t('drives.split.save')} onPress={saveSplit} />
-      </PinnedFooter>
-    </>
+      </Card>
+      {parts ? (
+        <>
+          <SplitPartCard control={control} order="first" part={parts[0]} />
+          <SplitPartCard control={control} order="second" part={parts[1]} />
+        </>
+      ) : (
+        <StatusMessage
+          icon="cut-outline"
+          title={t('drives.split.previewTitle')}
+          message={t('drives.split.previewMessage')}
+        />
+      )}
+    </ScrollScreen>
   );
 }
 

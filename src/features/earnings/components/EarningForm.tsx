@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { AppText } from '@/components/ui/AppText';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
-import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
+import { ScrollScreen } from '@/components/ui/Screen';
 import { Columns, SpacedRow } from '@/components/ui/Stack';
-import { NumberField, TextField } from '@/components/ui/TextField';
+import { MoneyField, TextField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/use-formatter';
 import { MISSING_VALUE } from '@/i18n/format-record';
 import type { LocalDate } from '@/units/time';
@@ -54,17 +55,17 @@ export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps):
   const platformOptions = EARNING_PLATFORMS.map((value) => ({ value, label: t(`platforms.${value}`) }));
 
   return (
-    <RecordFormScreen recordType="earnings" onSave={submitForm} onDelete={onDelete}>
+    <ScrollScreen pinnedAction={<Button label={t('common.save')} onPress={submitForm} />}>
       <Card>
         <Columns>
-          <NumberField
+          <MoneyField
             control={control}
             name="amountCents"
             label={t('earnings.form.amount')}
-            prefix="$"
+
             autoFocus={draft.amountCents === null}
           />
-          <NumberField control={control} name="tipsCents" label={t('earnings.form.tips')} prefix="$" />
+          <MoneyField control={control} name="tipsCents" label={t('earnings.form.tips')} />
         </Columns>
         <TotalRow totalCents={totalCents} />
       </Card>
@@ -86,6 +87,7 @@ export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps):
         )}
         <TextField control={control} name="note" label={t('common.note')} />
       </Card>
-    </RecordFormScreen>
+      {onDelete && <DeleteButton label={t('earnings.form.delete')} onPress={onDelete} />}
+    </ScrollScreen>
   );
 }

@@ -19,7 +19,7 @@ export const EarningRow = memo(function EarningRow({ earning }: { earning: Earni
     <SwipeToDelete onDelete={() => deleteEarning(id)}>
       <ListRow
         icon={PLATFORM_APPEARANCE[platform].icon}
-        tone="success"
+        chartColor={PLATFORM_APPEARANCE[platform].color}
         title={{ text: t(`platforms.${platform}`), value: formatMoney(getTotalCents(earning)) }}
         details={[
           {

@@ -17,7 +17,7 @@ test('saves a new earning', async () => {
   await typeText('Pay before tips', '18.25');
   await typeText('Tips', '4');
   await selectRadio('DoorDash');
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   expect(listStoredEarnings(app)).toMatchObject([
     { amountCents: 1825, tipsCents: 400, platform: 'doordash', localDate: '2027-01-10', offerId: null },
@@ -58,14 +58,14 @@ test('shows what is already logged for the selected day', async () => {
 test('requires pay or tips', async () => {
   await renderNewForm();
 
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount.');
 });
 
 test('clears the missing-amount error once a tip is typed', async () => {
   await renderNewForm();
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   await typeText('Tips', '5');
 
@@ -96,7 +96,7 @@ test('keeps the date of an earning from another time zone when only its tips cha
   await pressButton(/Lyft/);
 
   await typeText('Tips', '6');
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   expect(listStoredEarnings(app)).toEqual([buildEarning({ ...storedFields, tipsCents: 600 })]);
 });
@@ -106,7 +106,7 @@ test('links to the current month after adding from an earlier one', async () => 
   await pressButton('Previous');
   await pressButton('Add earnings');
   await typeText('Pay before tips', '30');
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   await pressButton('View');
 

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Icon } from '@/components/ui/Icon';
 import { PickerField } from '@/components/ui/PickerField';
-import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
-import { NumberField, TextField } from '@/components/ui/TextField';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { MoneyField, TextField } from '@/components/ui/TextField';
 import { createVehicleOptions, type Vehicle } from '@/features/vehicles/vehicle';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { LocalDate } from '@/units/time';
 import { EXPENSE_CATEGORIES } from '../expense';
 import type { ExpenseDraft } from '../expense-form-schema';
 import { useExpenseForm } from '../hooks/use-expense-form';
+import { CATEGORY_APPEARANCE } from './category-appearance';
 
 interface ExpenseFormProps {
   draft: ExpenseDraft;
@@ -32,13 +35,13 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
   ];
 
   return (
-    <RecordFormScreen recordType="expenses" onSave={submitForm} onDelete={onDelete}>
+    <ScrollScreen pinnedAction={<Button label={t('common.save')} onPress={submitForm} />}>
       <Card>
-        <NumberField
+        <MoneyField
           control={control}
           name="amountCents"
           label={t('expenses.form.amount')}
-          prefix="$"
+
           size="title"
           autoFocus={draft.amountCents === null}
         />
@@ -50,6 +53,7 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
           render={({ field: { value, onChange } }) => (
             <PickerField
               label={t('expenses.form.category')}
+              icon={<Icon name={CATEGORY_APPEARANCE[value].icon} color={CATEGORY_APPEARANCE[value].color} />}
               options={categoryOptions}
               value={value}
               onChange={onChange}
@@ -71,6 +75,7 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
         />
         <TextField control={control} name="note" label={t('common.note')} />
       </Card>
-    </RecordFormScreen>
+      {onDelete && <DeleteButton label={t('expenses.form.delete')} onPress={onDelete} />}
+    </ScrollScreen>
   );
 }

@@ -30,6 +30,7 @@ export const ExpenseRow = memo(function ExpenseRow({
     <SwipeToDelete onDelete={() => deleteExpense(id)}>
       <ListRow
         icon={CATEGORY_APPEARANCE[category].icon}
+        chartColor={CATEGORY_APPEARANCE[category].color}
         title={{ text: t(`expenses.categories.${category}`), value: formatMoney(amountCents) }}
         details={[{ text: description, value: formatDay(localDate, today) }]}
         onPress={() => navigation.navigate('ExpenseForm', { expenseId: id, visibleDate: localDate })}

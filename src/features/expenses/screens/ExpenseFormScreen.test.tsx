@@ -45,7 +45,7 @@ test('saves a new expense, dated now and for the default vehicle', async () => {
   await typeText('Amount', '15,5');
   await pickOption('Category', 'Parking');
   await typeText('Note (optional)', " O'Hare ");
-  await pressButton('Save expense');
+  await pressButton('Save');
 
   expect(listStoredExpenses(app)).toEqual([
     {
@@ -64,7 +64,7 @@ test('saves once on a double tap', async () => {
   const app = await renderForm();
   await typeText('Amount', '40');
 
-  await doubleTapButton('Save expense');
+  await doubleTapButton('Save');
 
   expect(listStoredExpenses(app)).toHaveLength(1);
 });
@@ -79,7 +79,7 @@ test.each([
   await renderForm();
 
   await typeText('Amount', amount);
-  await pressButton('Save expense');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
@@ -91,7 +91,7 @@ test.each([
   const app = await renderForm();
 
   await typeText('Amount', amount);
-  await pressButton('Save expense');
+  await pressButton('Save');
 
   expect(listStoredExpenses(app)).toMatchObject([{ amountCents }]);
 });
@@ -109,7 +109,7 @@ test('keeps the input after a failed save', async () => {
   await typeText('Amount', '40');
   failNextDatabaseCall(app, 'runSync');
 
-  await pressButton('Save expense');
+  await pressButton('Save');
 
   expect(screen.getByText(/^Couldn’t save/)).toBeVisible();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
@@ -122,7 +122,7 @@ test('keeps the date of an expense from another time zone when only its amount c
   const app = await renderForm(storedFields);
 
   await typeText('Amount', '41');
-  await pressButton('Save expense');
+  await pressButton('Save');
 
   expect(listStoredExpenses(app)).toEqual([buildExpense({ ...storedFields, amountCents: 4100 })]);
 });
@@ -131,7 +131,7 @@ describe('an expense that is saved outside the visible month', () => {
   beforeEach(async () => {
     await renderForm({});
     await pickDateTime('Date and time: date', '2026-11-20');
-    await pressButton('Save expense');
+    await pressButton('Save');
   });
 
   test('has its month named in a snackbar', () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
-import { NumberField } from '@/components/ui/TextField';
+import { MoneyField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { OfferCriteria } from '../offer';
 import type { CriteriaInput } from '../offer-form-schemas';
@@ -16,26 +16,26 @@ export function CriteriaFields({
   const distanceSuffix = `/${t(`units.${distanceUnit}.symbol`)}`;
   return (
     <Card>
-      <NumberField
+      <MoneyField
         control={control}
         name="minPerMileCents"
         label={t('offers.settings.minPerDistance', { perDistance })}
-        prefix="$"
+
         suffix={distanceSuffix}
       />
-      <NumberField
+      <MoneyField
         control={control}
         name="minPerHourCents"
         label={t('offers.settings.minPerHour')}
-        prefix="$"
+
         suffix={t('units.perHour')}
       />
-      <NumberField
+      <MoneyField
         control={control}
         name="carCostPerMileCents"
         label={t('offers.settings.carCost', { perDistance })}
         hint={t('offers.settings.carCostHint')}
-        prefix="$"
+
         suffix={distanceSuffix}
       />
     </Card>

@@ -8,16 +8,24 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { OfferValues } from '../offer';
 import type { OfferInput } from '../offer-form-schemas';
 
-export function OfferInputCard({
-  control,
-}: {
+interface OfferInputCardProps {
   control: Control<OfferInput, unknown, OfferValues>;
-}): ReactNode {
-  const { t, distanceUnit } = useFormatter();
+  focusField: (name: keyof OfferInput) => void;
+}
+
+export function OfferInputCard({ control, focusField }: OfferInputCardProps): ReactNode {
+  const { t, distanceUnit, formatMoneyInput } = useFormatter();
   const { errors } = useFormState({ control });
   const fields = [
-    { name: 'payoutCents', label: t('offers.check.payout'), prefix: '$', autoFocus: true },
-    { name: 'miles', label: t(`units.${distanceUnit}.name`) },
+    {
+      name: 'payoutCents',
+      label: t('offers.check.payout'),
+      prefix: '$',
+      placeholder: formatMoneyInput(0),
+      autoFocus: true,
+      onNext: () => focusField('miles'),
+    },
+    { name: 'miles', label: t(`units.${distanceUnit}.name`), onNext: () => focusField('minutes') },
     { name: 'minutes', label: t('offers.check.minutes') },
   ] as const;
 
@@ -25,7 +33,7 @@ export function OfferInputCard({
     <Card>
       <Columns gap="sm" weights={[1.4, 1.15, 0.9]}>
         {fields.map((field) => (
-          <NumberField key={field.name} control={control} isErrorTextHidden {...field} />
+          <NumberField key={field.name} control={control} placeholder="0" isErrorTextHidden {...field} />
         ))}
       </Columns>
       {fields.map(

@@ -26,7 +26,7 @@ export function OfferResultCard({ terms }: { terms: OfferTerms }): ReactNode {
 
   return (
     <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors[tone] }]}>
-      <Row accessible aria-live="polite" style={[styles.section, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <Row accessible style={[styles.section, { backgroundColor: colors[`${tone}Fill`] }]}>
         <Icon name={icon} color={tone} size={40} />
         <View style={styles.verdict}>
           <AppText variant="title" color={tone}>

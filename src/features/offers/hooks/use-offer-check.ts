@@ -9,7 +9,7 @@ import type { OfferTerms, OfferValues } from '../offer';
 import { useSaveManualOfferMutation } from '../offer-api';
 import { createOfferFormSchema, readOfferInput, type OfferInput } from '../offer-form-schemas';
 import { selectCriteria } from '../offer-settings-slice';
-import { useVerdictHaptic } from './use-verdict-haptic';
+import { useVerdictFeedback } from './use-verdict-feedback';
 
 const EMPTY_INPUT: OfferInput = { payoutCents: '', miles: '', minutes: '' };
 
@@ -17,6 +17,7 @@ interface OfferCheck {
   control: Control<OfferInput, unknown, OfferValues>;
   /** Null until the driver types something. */
   terms: OfferTerms | null;
+  focusField: (name: keyof OfferInput) => void;
   clearForm: () => void;
   saveOffer: () => void;
 }
@@ -33,13 +34,14 @@ export function useOfferCheck(): OfferCheck {
   );
   const input = { ...EMPTY_INPUT, ...useWatch({ control }) };
   const values = readOfferInput(input, formatter);
-  useVerdictHaptic(evaluateOffer(values, criteria).verdict);
+  useVerdictFeedback(evaluateOffer(values, criteria).verdict);
 
   return {
     control,
     terms: Object.values(input).some(Boolean)
       ? { ...values, ...criteria, isAddOn: false, isTimeEstimated: false }
       : null,
+    focusField: setFocus,
     clearForm() {
       reset(EMPTY_INPUT, { keepFieldsRef: true });
       setFocus('payoutCents');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { checkOffer } from '@tests/support/offer-steps';
 import { doubleTapButton, pressButton, renderApp, typeText } from '@tests/support/render-app';
 
@@ -69,4 +70,21 @@ test('keeps the input after a failed save', async () => {
 
   expect(screen.getByText('Couldn’t save. Free up some storage and try again.')).toBeVisible();
   expect(screen.getByLabelText('Payout')).toHaveDisplayValue('12');
+});
+
+test('tells a screen reader the verdict', async () => {
+  await renderApp();
+
+  await checkOffer('5', '9', '30');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Decline');
+});
+
+test('plays a haptic when the verdict appears', async () => {
+  const { services } = await renderApp();
+  const playLightImpact = jest.spyOn(services.haptics, 'playLightImpact');
+
+  await checkOffer('5', '9', '30');
+
+  expect(playLightImpact).toHaveBeenCalledTimes(1);
 });

@@ -11,11 +11,11 @@ import { useOfferCheck } from '../hooks/use-offer-check';
 
 export function CheckOfferScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, terms, clearForm, saveOffer } = useOfferCheck();
+  const { control, terms, focusField, clearForm, saveOffer } = useOfferCheck();
 
   return (
     <ScrollScreen>
-      <OfferInputCard control={control} />
+      <OfferInputCard control={control} focusField={focusField} />
       {terms ? (
         <>
           <OfferResultCard terms={terms} />

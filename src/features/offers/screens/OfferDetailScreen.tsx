@@ -1,26 +1,24 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/SectionHeader';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Column } from '@/components/ui/Stack';
 import { QueryStatus } from '@/components/ui/StatusMessage';
 import { EarningLink } from '@/features/earnings/components/EarningLink';
-import { getTotalCents } from '@/features/earnings/earning';
+import { getTotalCents, type Earning } from '@/features/earnings/earning';
 import { useGetOfferEarningQuery } from '@/features/earnings/earning-api';
 import { useConfirmedDelete } from '@/hooks/use-confirmed-delete';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLeaveWhenDeleted } from '@/hooks/use-leave-when-deleted';
 import { useToday } from '@/hooks/use-now';
-import { useSave } from '@/hooks/use-save';
+import { OfferOutcomeCard } from '../components/OfferOutcomeCard';
 import { OfferResultCard } from '../components/OfferResultCard';
-import { ReceivedPayoutForm } from '../components/ReceivedPayoutForm';
 import { formatPayout, formatRoute } from '../format-offer';
-import { DECISIONS, type Offer } from '../offer';
-import { useDeleteOfferMutation, useGetOfferQuery, useUpdateOfferMutation } from '../offer-api';
+import { usePayoutForm } from '../hooks/use-payout-form';
+import { type Offer } from '../offer';
+import { useDeleteOfferMutation, useGetOfferQuery } from '../offer-api';
 
 function OfferHeading({ offer }: { offer: Offer }): ReactNode {
   const formatter = useFormatter();
@@ -41,31 +39,11 @@ function OfferHeading({ offer }: { offer: Offer }): ReactNode {
   );
 }
 
-function DecisionField({ offer }: { offer: Offer }): ReactNode {
-  const { t } = useFormatter();
-  const save = useSave();
-  const [updateOffer] = useUpdateOfferMutation();
-  return (
-    <SegmentedField
-      label={t('offers.detail.decision')}
-      options={DECISIONS.map((value) => ({ value, label: t(`offers.decisions.${value}`) }))}
-      value={offer.decision}
-      onChange={(decision) => save(() => updateOffer({ id: offer.id, decision }).unwrap())}
-    />
-  );
-}
-
-export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string }>): ReactNode {
+function OfferDetail({ offer, earning }: { offer: Offer; earning: Earning | null }): ReactNode {
   const { t, formatMoney } = useFormatter();
   const confirmDelete = useConfirmedDelete();
   const [deleteOffer] = useDeleteOfferMutation();
-  const query = useGetOfferQuery(route.params.offerId);
-  const earningQuery = useGetOfferEarningQuery(route.params.offerId);
-  const offer = query.data;
-  const earning = earningQuery.data;
-  useLeaveWhenDeleted(offer);
-  if (!offer) return <QueryStatus query={query} />;
-  if (earning === undefined) return <QueryStatus query={earningQuery} />;
+  const { control, isDirty, submitForm } = usePayoutForm(offer, earning);
 
   function removeOffer(): void {
     void confirmDelete({
@@ -73,30 +51,28 @@ export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string
       message: earning
         ? t('offers.detail.deleteKeepsEarning', { amount: formatMoney(getTotalCents(earning)) })
         : t('offers.detail.deleteMessage'),
-      deleteRecord: () => deleteOffer(route.params.offerId).unwrap(),
+      deleteRecord: () => deleteOffer(offer.id).unwrap(),
     });
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          label={t('offers.detail.delete')}
-          icon="trash-outline"
-          variant="destructive"
-          onPress={removeOffer}
-        />
-      }
-    >
+    <ScrollScreen pinnedAction={isDirty && <Button label={t('common.save')} onPress={submitForm} />}>
       <OfferHeading offer={offer} />
       <OfferResultCard terms={offer} />
       {offer.isTimeEstimated && <Footnote>{t('offers.detail.estimateNote')}</Footnote>}
       {offer.isAddOn && <Footnote>{t('offers.detail.addOnNote')}</Footnote>}
-      <Card>
-        <DecisionField offer={offer} />
-        <ReceivedPayoutForm offer={offer} earning={earning} />
-      </Card>
+      <OfferOutcomeCard offer={offer} control={control} />
       {earning && <EarningLink earning={earning} />}
+      <DeleteButton label={t('offers.detail.delete')} onPress={removeOffer} />
     </ScrollScreen>
   );
+}
+
+export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string }>): ReactNode {
+  const offerQuery = useGetOfferQuery(route.params.offerId);
+  const earningQuery = useGetOfferEarningQuery(route.params.offerId);
+  useLeaveWhenDeleted(offerQuery.data);
+  if (!offerQuery.data) return <QueryStatus query={offerQuery} />;
+  if (earningQuery.data === undefined) return <QueryStatus query={earningQuery} />;
+  return <OfferDetail offer={offerQuery.data} earning={earningQuery.data} />;
 }

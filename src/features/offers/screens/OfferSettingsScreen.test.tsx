@@ -12,7 +12,7 @@ test('judges the next offer by the saved targets', async () => {
   await renderApp();
   await openOfferSettings();
   await typeText('Minimum per mile', '2');
-  await pressButton('Save targets');
+  await pressButton('Save');
 
   await checkOffer('12', '8', '20');
 
@@ -34,7 +34,7 @@ test('saving in kilometers leaves untouched rates exact', async () => {
   await openOfferSettings();
 
   await typeText('Minimum per hour', '25');
-  await pressButton('Save targets');
+  await pressButton('Save');
 
   expect(selectCriteria(app.store.getState())).toEqual({
     minPerMileCents: 100,

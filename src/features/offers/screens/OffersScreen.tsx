@@ -10,12 +10,9 @@ import { useTabQueryOptions } from '@/hooks/use-tab-query-options';
 import { useServices } from '@/services/services-context';
 import { OfferRow } from '../components/OfferRow';
 import { OffersSummaryCard } from '../components/OffersSummaryCard';
-import { ReaderSetupCard } from '../components/ReaderSetupCard';
 import { useOfferSections } from '../hooks/use-offer-sections';
-import type { Verdict } from '../offer';
+import { COMPLETE_VERDICTS, type Verdict } from '../offer';
 import { useListOffersInfiniteQuery } from '../offer-api';
-
-const VERDICT_FILTERS = ['accept', 'borderline', 'decline'] as const;
 
 export function OffersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +23,7 @@ export function OffersScreen(): ReactNode {
   const sections = useOfferSections(getVisiblePages(query));
   const filterOptions = [
     { value: null, label: t('common.all') },
-    ...VERDICT_FILTERS.map((value) => ({ value, label: t(`offers.verdicts.${value}`) })),
+    ...COMPLETE_VERDICTS.map((value) => ({ value, label: t(`offers.verdicts.${value}`) })),
   ];
 
   return (
@@ -46,8 +43,7 @@ export function OffersScreen(): ReactNode {
         renderRow={(offer) => <OfferRow offer={offer} />}
         header={
           <>
-            <OffersSummaryCard />
-            <ReaderSetupCard hasOffers={verdict !== null || !query.isSuccess || sections.length > 0} />
+            <OffersSummaryCard hasOffers={verdict !== null || !query.isSuccess || sections.length > 0} />
             {(verdict !== null || sections.length > 0) && (
               <ChipGroup<Verdict | null>
                 label={t('offers.filterLabel')}

@@ -20,7 +20,8 @@ interface StepLayoutProps {
   isBusy?: boolean;
   onAction: () => void;
   skipLabel?: string;
-  onSkip: () => void;
+  /** Without it, the step has only its main action. */
+  onSkip?: () => void;
 }
 
 export function StepLayout({
@@ -41,12 +42,14 @@ export function StepLayout({
       footer={
         <>
           <Button label={actionLabel} isBusy={isBusy} onPress={onAction} />
-          <Button
-            label={skipLabel ?? t('common.notNow')}
-            variant="text"
-            isDisabled={isBusy}
-            onPress={onSkip}
-          />
+          {onSkip && (
+            <Button
+              label={skipLabel ?? t('common.notNow')}
+              variant="text"
+              isDisabled={isBusy}
+              onPress={onSkip}
+            />
+          )}
         </>
       }
     >

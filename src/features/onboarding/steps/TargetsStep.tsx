@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CriteriaFields } from '@/features/offers/components/CriteriaFields';
+import { VerdictLegend } from '@/features/offers/components/VerdictLegend';
 import { useCriteriaForm } from '@/features/offers/hooks/use-criteria-form';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
@@ -9,6 +10,7 @@ export function TargetsStep({ onDone }: StepProps): ReactNode {
   const { control, saveCriteria } = useCriteriaForm();
   return (
     <StepLayout
+      illustration={<VerdictLegend />}
       headline={t('onboarding.targets.headline')}
       message={t('onboarding.targets.message')}
       actionLabel={t('onboarding.targets.finish')}

@@ -33,7 +33,7 @@ export function ProfitLinks({ overview: { period, totals } }: { overview: Profit
       />
       <LinkRow
         icon="document-text-outline"
-        title={t('profit.report')}
+        title={t('reports.title')}
         details={[t('profit.reportDetail')]}
         onPress={() => navigation.navigate('Reports')}
       />

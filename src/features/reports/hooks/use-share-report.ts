@@ -8,7 +8,8 @@ import { shareReport, type ReportProgress } from '../share-report';
 export interface ReportSharing {
   /** Null while idle. */
   progress: ReportProgress | null;
-  hasFailed: boolean;
+  /** The filter of the last report, if it failed. */
+  failedFilter: ReportFilter | null;
   startSharing: (filter: ReportFilter, language: Language) => Promise<void>;
 }
 
@@ -16,7 +17,7 @@ export interface ReportSharing {
 export function useShareReport(): ReportSharing {
   const dispatch = useAppDispatch();
   const [progress, setProgress] = useState<ReportProgress | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failedFilter, setFailedFilter] = useState<ReportFilter | null>(null);
   const activeController = useRef<AbortController | null>(null);
   useFocusEffect(useCallback(() => () => activeController.current?.abort(), []));
 
@@ -24,18 +25,18 @@ export function useShareReport(): ReportSharing {
     if (activeController.current) return;
     const controller = new AbortController();
     activeController.current = controller;
-    setHasFailed(false);
+    setFailedFilter(null);
     try {
       await dispatch(shareReport({ filter, language, signal: controller.signal, onProgress: setProgress }));
     } catch {
       // A PDF that finishes after the timeout is discarded.
       controller.abort();
-      setHasFailed(true);
+      setFailedFilter(filter);
     } finally {
       activeController.current = null;
       setProgress(null);
     }
   }
 
-  return { progress, hasFailed, startSharing };
+  return { progress, failedFilter, startSharing };
 }

@@ -32,7 +32,7 @@ export function IncompleteDrivesScreen({ route }: { route: { params: IncompleteD
       <GroupedList
         query={query}
         sections={sections}
-        renderRow={(drive) => <DriveRow drive={drive} />}
+        renderRow={(drive) => <DriveRow drive={drive} screen="DriveForm" />}
         header={
           sections.length > 0 && (
             <Card variant="summary">

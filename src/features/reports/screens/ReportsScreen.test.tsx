@@ -147,6 +147,15 @@ describe('incomplete drives', () => {
     expect(screen.getByText(/^\d \w+ St$/)).toHaveTextContent(expectedAddress);
   });
 
+  test('open in the form, where the missing value is typed', async () => {
+    await openReportsWithDrives([{ startAddress: '2 Oak St', endAddress: null }]);
+    await pressButton(/missing an address/);
+
+    await pressButton(/2 Oak St/);
+
+    expect(screen.getByLabelText('To (optional)')).toBeVisible();
+  });
+
   test('leave the list when they are completed', async () => {
     const app = await openReportsWithDrives([{ endAddress: null }]);
     await pressButton(/missing an address/);
@@ -195,6 +204,16 @@ describe('generating', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t create the PDF/);
     expect(getGenerateButton()).toBeEnabled();
+  });
+
+  test('clears a print failure when the dates change', async () => {
+    const { services } = await openReportsWithDrives([{}]);
+    jest.spyOn(services.pdf, 'printToFile').mockRejectedValueOnce(new Error('No space left on device'));
+    await pressButton('Generate PDF');
+
+    await selectRadio('Last year');
+
+    expect(screen.queryByText(/Couldn’t create the PDF/)).toBeNull();
   });
 
   test('reports a print timeout after three minutes', async () => {

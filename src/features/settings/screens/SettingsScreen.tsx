@@ -8,6 +8,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getTaxYear } from '@/features/deduction/deduction-rates';
 import { useRateBanners } from '@/features/deduction/hooks/use-rate-banners';
+import { StoreLinks } from '@/features/subscription/components/StoreLinks';
 import { SubscriptionRow } from '@/features/subscription/components/SubscriptionRow';
 import { useToday } from '@/hooks/use-now';
 import { useServices } from '@/services/services-context';
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactNode {
         <SettingsLink route="Backup" />
         <SettingsLink route="DeleteData" />
       </ListCard>
+      <StoreLinks names={['termsUrl', 'privacyUrl']} />
     </ScrollScreen>
   );
 }

@@ -1,12 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
+import { type IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import type { Tone } from '@/theme/colors';
-import { radius, spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 import type { NoticeKind } from '../hooks/use-billing-actions';
 
 type Appearance = { icon: IconName; tone: Tone };
@@ -22,20 +18,11 @@ const APPEARANCES: Partial<Record<NoticeKind, Appearance>> = {
 
 export function BillingNotice({ kind }: { kind: NoticeKind }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { icon, tone } = APPEARANCES[kind] ?? FAILURE_APPEARANCE;
-  const message = t(`subscription.notices.${kind}`);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-
   return (
-    <Row accessible role="alert" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
-      <Icon name={icon} color={tone} size={22} />
-      <AppText variant="caption">{message}</AppText>
-    </Row>
+    <Notice
+      role="alert"
+      {...(APPEARANCES[kind] ?? FAILURE_APPEARANCE)}
+      message={t(`subscription.notices.${kind}`)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { padding: spacing.md, borderRadius: radius.control },
-});

@@ -7,7 +7,7 @@ import { Row, SpacedRow } from '@/components/ui/Stack';
 import type { Plan } from '@/services/billing';
 import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-import { formatDuration, formatRecurrence } from '../format-plan';
+import { formatBillingPeriod, formatRecurrence } from '../format-plan';
 
 /** The stores require the billed price to be more prominent than the trial. */
 export function PlanCard({ plan }: { plan: Plan }): ReactNode {
@@ -25,7 +25,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
         <View style={[styles.badge, { backgroundColor: colors.successFill, borderColor: colors.success }]}>
           <AppText variant="control" color="success" isCentered>
             {plan.trialPeriod
-              ? t('subscription.plan.trial', { duration: formatDuration(plan.trialPeriod, t) })
+              ? t('subscription.plan.trial', { duration: formatBillingPeriod(plan.trialPeriod, t) })
               : t('subscription.plan.cancelAnytime')}
           </AppText>
         </View>

@@ -13,7 +13,7 @@ import { LoadingPlanCard, PlanCard } from './PlanCard';
 /** The store's price, the purchase buttons and the renewal terms. Nothing is sold without a price. */
 export function PlanOffer({ actions }: { actions: BillingActions }): ReactNode {
   const { t } = useTranslation();
-  const storeName = useServices().offerReader === null ? 'appStore' : 'play';
+  const { operatingSystem } = useServices();
   const { planState, reloadPlan } = usePlan();
   const actionNotice = actions.notice && <BillingNotice kind={actions.notice} />;
 
@@ -43,7 +43,7 @@ export function PlanOffer({ actions }: { actions: BillingActions }): ReactNode {
       {actionNotice}
       <BillingActionButton actions={actions} action={plan.trialPeriod ? 'startTrial' : 'subscribe'} />
       <AppText variant="caption" color="secondaryText" isCentered>
-        {formatCharge(plan, t)} {t(`subscription.renewalTerms.${storeName}`)}
+        {formatCharge(plan, t)} {t(`subscription.renewalTerms.${operatingSystem}`)}
       </AppText>
       {plan.trialPeriod && plan.canSkipTrial && (
         <BillingActionButton

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
+import { useOpenLink } from '@/hooks/use-open-link';
 import type { BillingLinks } from '@/services/billing';
 import { useServices } from '@/services/services-context';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
-import { useOpenLink } from '../hooks/use-open-link';
 
 export function ManageButton(): ReactNode {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ export function StartButton(): ReactNode {
   async function startDrive(): Promise<void> {
     const result = await dispatchCommand(startManualDrive());
     if (result === 'started') haptics.playLightImpact();
-    if (result === 'noLocation') navigation.navigate('DriveForm');
+    if (result === 'noLocation') navigation.navigate('DriveForm', { isLocationMissing: true });
   }
 
   return <Button icon="play" label={t('tracking.start')} onPress={startDrive} />;

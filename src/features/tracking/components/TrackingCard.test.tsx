@@ -139,6 +139,14 @@ describe('Start and Stop', () => {
     expect(await screen.findByLabelText('Distance')).toBeVisible();
   });
 
+  test('Start without location says why it opened the form', async () => {
+    await renderApp(await startRuntime({ location: createFakeLocation({ access: 'denied' }) }));
+
+    await pressButton('Start');
+
+    expect(screen.getByText(/can’t record without your precise location/)).toBeVisible();
+  });
+
   test('Stop says that a drive under 0.1 mi was dropped', async () => {
     const app = await renderApp();
     await pressButton('Start');

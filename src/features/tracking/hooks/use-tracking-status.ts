@@ -5,20 +5,24 @@ import { selectTrackingSettings } from '../tracking-slice';
 import { getTrackingStatus, type TrackingStatus } from '../tracking-status';
 import { usePermissions } from './use-permissions';
 
+/** A GPS batch re-renders the caller only if it starts or ends a drive. */
+export function useHasActiveDrive(): boolean {
+  return useGetTrackingSnapshotQuery(undefined, {
+    selectFromResult: ({ data, isError }) => ({ hasActiveDrive: !isError && Boolean(data?.activeDrive) }),
+  }).hasActiveDrive;
+}
+
 /** A GPS batch re-renders the caller only if it changes the status. */
 export function useTrackingStatus(): TrackingStatus | 'loading' {
   const settings = useAppSelector(selectTrackingSettings);
   const permissions = usePermissions();
-  const { signal, isRecording, isError } = useGetTrackingSnapshotQuery(undefined, {
-    selectFromResult: ({ data, isError }) => ({
-      signal: data?.signal,
-      isRecording: Boolean(data?.activeDrive),
-      isError,
-    }),
+  const hasActiveDrive = useHasActiveDrive();
+  const { signal, isError } = useGetTrackingSnapshotQuery(undefined, {
+    selectFromResult: ({ data, isError }) => ({ signal: data?.signal, isError }),
   });
   if (isError) return 'stopped';
   if (!permissions || !signal) return 'loading';
-  return getTrackingStatus(settings, permissions.location, signal, isRecording);
+  return getTrackingStatus(settings, permissions.location, signal, hasActiveDrive);
 }
 
 export function useActiveDrive(): Drive | null {

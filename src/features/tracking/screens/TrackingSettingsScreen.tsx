@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card, ListCard } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/SectionHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useAppSelector } from '@/store/hooks';
 import { useTrackingBanners } from '../hooks/use-tracking-banners';
@@ -27,39 +26,29 @@ function DetectionFields({ settings, onChange }: DetectionFieldsProps): ReactNod
   const { t, distanceUnit, unitsPerMile, formatNumber } = useFormatter();
   const speedUnit = t(`tracking.settings.speedUnits.${distanceUnit}`);
   const formatSpeed = (speedMph: number): string => formatNumber(speedMph * unitsPerMile, [0, 0]);
-  const speedLabel = t('tracking.settings.startSpeed', { unit: speedUnit });
-  const delayLabel = t('tracking.settings.stopDelay');
 
   return (
     <>
       <Card>
-        <Field
-          label={speedLabel}
+        <SegmentedField
+          label={t('tracking.settings.startSpeed', { unit: speedUnit })}
           hint={t('tracking.settings.startSpeedHint', {
             speed: formatSpeed(settings.startSpeedMph),
             unit: speedUnit,
           })}
-        >
-          <SegmentedControl
-            label={speedLabel}
-            options={START_SPEED_OPTIONS_MPH.map((value) => ({ value, label: formatSpeed(value) }))}
-            value={settings.startSpeedMph}
-            onChange={(startSpeedMph) => onChange({ startSpeedMph })}
-          />
-        </Field>
+          options={START_SPEED_OPTIONS_MPH.map((value) => ({ value, label: formatSpeed(value) }))}
+          value={settings.startSpeedMph}
+          onChange={(startSpeedMph) => onChange({ startSpeedMph })}
+        />
       </Card>
       <Card>
-        <Field
-          label={delayLabel}
+        <SegmentedField
+          label={t('tracking.settings.stopDelay')}
           hint={t('tracking.settings.stopDelayHint', { minutes: settings.stopDelayMinutes })}
-        >
-          <SegmentedControl
-            label={delayLabel}
-            options={STOP_DELAY_OPTIONS_MINUTES.map((value) => ({ value, label: String(value) }))}
-            value={settings.stopDelayMinutes}
-            onChange={(stopDelayMinutes) => onChange({ stopDelayMinutes })}
-          />
-        </Field>
+          options={STOP_DELAY_OPTIONS_MINUTES.map((value) => ({ value, label: String(value) }))}
+          value={settings.stopDelayMinutes}
+          onChange={(stopDelayMinutes) => onChange({ stopDelayMinutes })}
+        />
       </Card>
     </>
   );

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { ScrollScreen } from '@/components/ui/Screen';
@@ -45,11 +45,11 @@ function ReadingForm({ vehicleId, storedReading }: ReadingFormProps): ReactNode 
     createReadingFormSchema(formatter, initialInput),
     initialInput,
   );
-  const closeForm = useDiscardGuard(formState.isDirty);
+  const leaveScreen = useDiscardGuard(formState.isDirty);
 
   const saveChanges = handleSubmit(async (changes) => {
     if (await save((isLowerConfirmed) => saveReading({ reading, changes, isLowerConfirmed }).unwrap()))
-      closeForm();
+      leaveScreen();
   });
 
   async function removeReading(): Promise<void> {
@@ -58,11 +58,11 @@ function ReadingForm({ vehicleId, storedReading }: ReadingFormProps): ReactNode 
       message: t('vehicles.reading.deleteMessage'),
       deleteRecord: () => deleteReading(reading.id).unwrap(),
     });
-    if (isDeleted) closeForm();
+    if (isDeleted) leaveScreen();
   }
 
   return (
-    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveChanges} />}>
+    <ScrollScreen pinnedAction={<Button label={t('common.save')} onPress={saveChanges} />}>
       <Card>
         <NumberField
           control={control}
@@ -76,14 +76,7 @@ function ReadingForm({ vehicleId, storedReading }: ReadingFormProps): ReactNode 
         <DateTimeField control={control} name="recordedAtMs" label={t('vehicles.reading.date')} />
         <TextField control={control} name="note" label={t('common.note')} multiline />
       </Card>
-      {!isNew && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
-          label={t('vehicles.reading.delete')}
-          onPress={removeReading}
-        />
-      )}
+      {!isNew && <DeleteButton label={t('vehicles.reading.delete')} onPress={removeReading} />}
     </ScrollScreen>
   );
 }

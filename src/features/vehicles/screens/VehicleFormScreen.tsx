@@ -33,7 +33,7 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
     createVehicleFormSchema(formatter),
     formatVehicleInput(vehicle),
   );
-  const closeForm = useDiscardGuard(formState.isDirty);
+  const leaveScreen = useDiscardGuard(formState.isDirty);
 
   const saveVehicle = handleSubmit(async ({ odometerMiles, isDefault, ...details }) => {
     const isSaved = await save(() =>
@@ -41,11 +41,11 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
         ? updateVehicle({ id, ...details }).unwrap()
         : addVehicle({ id, ...details, odometerMiles, isDefault }).unwrap(),
     );
-    if (isSaved) closeForm();
+    if (isSaved) leaveScreen();
   });
 
   return (
-    <ScrollScreen footer={<Button label={t('common.save')} onPress={saveVehicle} />}>
+    <ScrollScreen pinnedAction={<Button label={t('common.save')} onPress={saveVehicle} />}>
       <Card>
         <TextField
           control={control}
@@ -92,7 +92,7 @@ function VehicleForm({ storedVehicle }: { storedVehicle: Vehicle | null }): Reac
           />
         </Columns>
       </Card>
-      {vehicle && <RemoveVehicleButton vehicle={vehicle} onRemoved={closeForm} />}
+      {vehicle && <RemoveVehicleButton vehicle={vehicle} onRemoved={leaveScreen} />}
     </ScrollScreen>
   );
 }

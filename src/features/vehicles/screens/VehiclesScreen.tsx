@@ -38,7 +38,7 @@ export function VehiclesScreen(): ReactNode {
 
   return (
     <ScrollScreen
-      footer={
+      pinnedAction={
         <Button icon="add" label={t('vehicles.add')} onPress={() => navigation.navigate('VehicleForm')} />
       }
     >

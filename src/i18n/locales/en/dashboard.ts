@@ -1,10 +1,8 @@
 export const dashboard = {
   thisWeek: 'This week',
   noDrives: 'No drives yet — start driving or tap Start.',
-  addEarnings: 'Add earnings',
-  addExpense: 'Add expense',
   recentOffers: 'Recent offers',
-  allOffers: 'See all offers',
+  allOffers: 'See all',
   checkOffer: 'Check one to see if it’s worth taking',
   showMore_one: '{{count}} more notice',
   showMore_other: '{{count}} more notices',

@@ -4,15 +4,14 @@ export const deduction = {
   example: '{{miles}} work miles deduct {{amount}}.',
   taxYears: 'Tax years',
   rule: 'Each drive uses the rate for the day it started. Personal miles never count.',
+  coveredCosts: 'The rate already covers gas, upkeep and insurance, so you can’t also deduct those.',
   showEarlierYear: 'Show an earlier year',
-  dayPattern: 'MMM D',
   sources: {
     irs: { title: 'IRS rate', detail: 'The standard mileage rate for business driving in {{year}}.' },
     custom: { title: 'Your rate', detail: 'You set the rate for {{year}}.' },
     default: {
       title: 'Not confirmed',
-      detail:
-        'Worthmile doesn’t have the IRS rate for {{year}}. Look up “standard mileage rates” at irs.gov.',
+      detail: 'Worthmile doesn’t have the IRS rate for {{year}}.',
     },
   },
   banner: {
@@ -22,6 +21,7 @@ export const deduction = {
   form: {
     title: '{{year}} rate',
     rate: 'Rate per mile',
+    lookUp: 'Look it up at irs.gov',
     firstRate: 'Rate from January 1',
     hasChange: 'Rate changes mid-year',
     changedRate: 'New rate',

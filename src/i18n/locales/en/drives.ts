@@ -1,7 +1,6 @@
 export const drives = {
   add: 'Add a drive',
   edit: 'Edit drive',
-  reports: 'Mileage report',
   badges: { recording: 'Recording', locating: 'Locating…', edited: 'Edited', auto: 'Auto', manual: 'Manual' },
   purposes: {
     pickup: 'Work · Pickup',
@@ -11,7 +10,6 @@ export const drives = {
   },
   noAddress: 'No address',
   inProgress: 'On the road',
-  hoursAndMinutes: '{{hours}} hr {{minutes}} min',
   workTotal: '{{distance}} for work · {{deduction}}',
   personalTotal: '{{distance}} personal',
   purpose: 'Purpose',
@@ -46,6 +44,7 @@ export const drives = {
   },
   form: {
     distance: 'Distance',
+    noLocation: 'Worthmile can’t record without your precise location, so enter this drive yourself.',
     distanceRequired: 'Enter a distance above 0.',
     started: 'Started',
     ended: 'Ended',

@@ -24,7 +24,6 @@ export const earnings = {
     logged_other: '{{amount}} already logged in {{count}} entries',
     loggedHint: '{{platform}} · {{day}}. This adds on top of it.',
     offerHint: 'This is an offer’s payout, so it keeps the offer’s date. Deleting it clears that payout.',
-    save: 'Save earnings',
     delete: 'Delete earnings',
   },
   picker: {

@@ -16,7 +16,6 @@ export const expenses = {
     spentAt: 'Date and time',
     vehicle: 'Vehicle',
     noVehicle: 'No vehicle',
-    save: 'Save expense',
     delete: 'Delete expense',
   },
   categories: {

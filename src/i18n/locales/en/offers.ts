@@ -16,6 +16,7 @@ export const offers = {
   noDistance: 'no distance',
   noTime: 'no time shown',
   afterCosts: '{{amount}} after costs',
+  notSaved: 'Not logged: storage is full',
   filterLabel: 'Filter by verdict',
   offerCount_one: '{{count}} offer',
   offerCount_other: '{{count}} offers',
@@ -59,12 +60,11 @@ export const offers = {
   },
   settings: {
     title: 'Offer settings',
-    targets: 'Your targets',
-    rule: 'Accept meets both targets, Borderline meets one, and Decline meets neither. Past offers keep their verdict.',
+    legend: { accept: 'Both targets', borderline: 'One target', decline: 'Neither' },
+    pastOffers: 'Past offers keep their verdict.',
     minPerDistance: 'Minimum {{perDistance}}',
     minPerHour: 'Minimum per hour',
     carCost: 'Car cost {{perDistance}}',
     carCostHint: 'Gas and wear. It shows what you keep, and never changes the verdict.',
-    save: 'Save targets',
   },
 };

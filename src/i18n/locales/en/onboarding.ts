@@ -23,6 +23,8 @@ export const onboarding = {
     headline: 'Record drives automatically',
     message:
       'Worthmile uses your location to detect and measure drives, even when the app is closed. When your phone asks, allow it all the time.',
+    iosMessage:
+      'Worthmile uses your location to detect and measure drives, even when the app is closed. Your phone asks next, and the choice is yours.',
     work: 'Drives count toward your deduction.',
     personal: 'Drives are logged but never deducted. Use it for errands.',
     off: 'Nothing is recorded.',
@@ -40,7 +42,7 @@ export const onboarding = {
   },
   targets: {
     headline: 'What’s worth your time?',
-    message: 'An offer that meets both targets gets an Accept.',
+    message: 'Set the least you’ll drive for. Every offer is judged against it.',
     finish: 'Finish setup',
   },
 };

@@ -9,7 +9,6 @@ export const profit = {
   },
   chartSummary: '{{title}}. Highest: {{highest}}. Lowest: {{lowest}}.',
   noRecords: 'Add earnings or expenses to see your profit here.',
-  shortDatePattern: 'MMM D',
   hourPattern: 'h A',
   earnings: 'Earnings',
   earningsDetail: 'Pay and tips',
@@ -19,6 +18,5 @@ export const profit = {
   deduction: 'Deduction',
   deductionNote: 'The deduction cuts taxable income. It isn’t profit.',
   byPlatform: 'Earnings by platform',
-  report: 'Mileage report',
   reportDetail: 'A PDF log for your taxes',
 };

@@ -52,14 +52,12 @@ export const subscription = {
     year_other: 'every {{count}} years',
   },
   renewalTerms: {
-    play: 'Renews automatically until you cancel in Google Play.',
-    appStore:
-      'Billed to your Apple Account. Renews automatically unless you cancel at least 24 hours before the period ends.',
+    android: 'Renews automatically until you cancel in Google Play.',
+    ios: 'Billed to your Apple Account. Renews automatically unless you cancel at least 24 hours before the period ends.',
   },
   actions: { startTrial: 'Start free trial', subscribe: 'Subscribe', restore: 'Restore purchase' },
   skipTrial: 'Subscribe without a trial',
   links: { managementUrl: 'Manage subscription', termsUrl: 'Terms', privacyUrl: 'Privacy' },
-  linkFailed: 'Couldn’t open the link.',
   welcome: 'Welcome to Premium',
   restored: 'Your subscription is restored',
   notices: {

@@ -1,10 +1,8 @@
 export const dashboard = {
   thisWeek: 'Esta semana',
   noDrives: 'Aún no hay recorridos: empieza a manejar o toca Iniciar.',
-  addEarnings: 'Nuevo ingreso',
-  addExpense: 'Nuevo gasto',
   recentOffers: 'Ofertas recientes',
-  allOffers: 'Ver todas las ofertas',
+  allOffers: 'Ver todas',
   checkOffer: 'Evalúa una para ver si conviene',
   showMore_one: '{{count}} aviso más',
   showMore_other: '{{count}} avisos más',

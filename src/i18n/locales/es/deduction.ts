@@ -4,15 +4,14 @@ export const deduction = {
   example: '{{miles}} millas de trabajo deducen {{amount}}.',
   taxYears: 'Años fiscales',
   rule: 'Cada recorrido usa la tarifa del día en que empezó. Las millas personales nunca cuentan.',
+  coveredCosts: 'La tarifa ya cubre gasolina, mantenimiento y seguro, así que no puedes deducirlos aparte.',
   showEarlierYear: 'Mostrar un año anterior',
-  dayPattern: 'D MMM',
   sources: {
     irs: { title: 'Tarifa del IRS', detail: 'La tarifa estándar por milla de trabajo en {{year}}.' },
     custom: { title: 'Tu tarifa', detail: 'Tú definiste la tarifa de {{year}}.' },
     default: {
       title: 'Sin confirmar',
-      detail:
-        'Worthmile no tiene la tarifa del IRS de {{year}}. Busca “tarifa estándar por milla” en irs.gov.',
+      detail: 'Worthmile no tiene la tarifa del IRS de {{year}}.',
     },
   },
   banner: {
@@ -22,6 +21,7 @@ export const deduction = {
   form: {
     title: 'Tarifa de {{year}}',
     rate: 'Tarifa por milla',
+    lookUp: 'Consultarla en irs.gov',
     firstRate: 'Tarifa desde el 1 de enero',
     hasChange: 'Cambia durante el año',
     changedRate: 'Nueva tarifa',

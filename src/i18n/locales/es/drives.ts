@@ -1,7 +1,6 @@
 export const drives = {
   add: 'Agregar recorrido',
   edit: 'Editar recorrido',
-  reports: 'Informe de millas',
   badges: {
     recording: 'Grabando',
     locating: 'Ubicando…',
@@ -13,7 +12,6 @@ export const drives = {
   purposes: { pickup: 'Recogida', trip: 'Viaje', otherBusiness: 'Otro trabajo', personal: 'Personal' },
   noAddress: 'Sin dirección',
   inProgress: 'En camino',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
   workTotal: '{{distance}} de trabajo · {{deduction}}',
   personalTotal: '{{distance}} de uso personal',
   purpose: 'Motivo',
@@ -48,6 +46,7 @@ export const drives = {
   },
   form: {
     distance: 'Distancia',
+    noLocation: 'Sin tu ubicación precisa, Worthmile no puede grabar. Anota tú este recorrido.',
     distanceRequired: 'Escribe una distancia mayor que 0.',
     started: 'Salida',
     ended: 'Llegada',

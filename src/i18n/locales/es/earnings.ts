@@ -24,7 +24,6 @@ export const earnings = {
     logged_other: 'Ya hay {{amount}} en {{count}} ingresos',
     loggedHint: '{{platform}} · {{day}}. Esto se le suma.',
     offerHint: 'Es el pago de una oferta, así que conserva su fecha. Si lo eliminas, se borra ese pago.',
-    save: 'Guardar ingreso',
     delete: 'Eliminar ingreso',
   },
   picker: {

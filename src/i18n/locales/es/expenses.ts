@@ -16,7 +16,6 @@ export const expenses = {
     spentAt: 'Fecha y hora',
     vehicle: 'Vehículo',
     noVehicle: 'Sin vehículo',
-    save: 'Guardar gasto',
     delete: 'Eliminar gasto',
   },
   categories: {

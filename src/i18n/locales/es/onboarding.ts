@@ -23,6 +23,8 @@ export const onboarding = {
     headline: 'Tus recorridos se registran solos',
     message:
       'Worthmile usa tu ubicación para detectar y medir recorridos, incluso con la app cerrada. Cuando el teléfono pregunte, permítela siempre.',
+    iosMessage:
+      'Worthmile usa tu ubicación para detectar y medir recorridos, incluso con la app cerrada. El teléfono te preguntará y tú decides.',
     work: 'Los recorridos cuentan para tu deducción.',
     personal: 'Se registran, pero no se deducen. Úsalo para mandados.',
     off: 'No se registra nada.',
@@ -40,7 +42,7 @@ export const onboarding = {
   },
   targets: {
     headline: '¿Qué te conviene?',
-    message: 'Una oferta que cumple las dos metas sale como Aceptar.',
+    message: 'Pon lo mínimo por lo que manejas. Cada oferta se compara con eso.',
     finish: 'Terminar',
   },
 };

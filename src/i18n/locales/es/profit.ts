@@ -4,7 +4,6 @@ export const profit = {
   chartTitles: { day: 'Acumulado', week: 'Por día', month: 'Por día', year: 'Por mes' },
   chartSummary: 'Ganancia. {{title}}. Máximo: {{highest}}. Mínimo: {{lowest}}.',
   noRecords: 'Agrega ingresos o gastos para ver la gráfica.',
-  shortDatePattern: 'D MMM',
   hourPattern: 'h A',
   earnings: 'Ingresos',
   earningsDetail: 'Pagos y propinas',
@@ -14,6 +13,5 @@ export const profit = {
   deduction: 'Deducción',
   deductionNote: 'La deducción reduce tu ingreso sujeto a impuestos. No es parte de la ganancia.',
   byPlatform: 'Ingresos por plataforma',
-  report: 'Informe de millas',
   reportDetail: 'Un PDF para tus impuestos',
 };

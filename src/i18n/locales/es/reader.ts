@@ -34,12 +34,12 @@ export const reader = {
   limits:
     'Uber puede ocultar sus ofertas en Android 14 y posteriores. Los términos de algunas apps restringen herramientas como esta.',
   consent: {
-    headline: 'Mira si conviene antes de tocar',
+    headline: 'Mira si conviene antes de aceptar',
     message:
       'Worthmile usa el servicio de accesibilidad de Android para leer la pantalla de las apps que elijas, incluso con Worthmile cerrada.',
     dataTitle: 'Guarda tres números',
     dataDetail: 'Pago, distancia y tiempo, con la app y la hora de llegada. El resto se descarta.',
-    controlTitle: 'Nunca toca por ti',
+    controlTitle: 'Nunca actúa por ti',
     controlDetail: 'No puede aceptar, rechazar ni cambiar ajustes.',
     privacyTitle: 'Se queda en tu teléfono',
     privacyDetail: 'No se comparte nada. Desactívala cuando quieras en los ajustes.',

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Ajustes',
-  sections: { mileage: 'Millaje', display: 'Visualización', data: 'Tus datos' },
+  sections: { mileage: 'Millaje', display: 'Apariencia', data: 'Tus datos' },
   links: {
     TrackingSettings: { title: 'Registro de recorridos', detail: 'Registro automático, inicio y parada' },
     Vehicles: { title: 'Vehículos', detail: 'Tus autos y sus odómetros' },

@@ -52,14 +52,12 @@ export const subscription = {
     year_other: 'cada {{count}} años',
   },
   renewalTerms: {
-    play: 'Se renueva automáticamente hasta que canceles en Google Play.',
-    appStore:
-      'Se cobra a tu cuenta de Apple. Se renueva automáticamente si no cancelas al menos 24 horas antes de que termine el período.',
+    android: 'Se renueva automáticamente hasta que canceles en Google Play.',
+    ios: 'Se cobra a tu cuenta de Apple. Se renueva automáticamente si no cancelas al menos 24 horas antes de que termine el período.',
   },
   actions: { startTrial: 'Empezar prueba gratis', subscribe: 'Suscribirme', restore: 'Restaurar compra' },
   skipTrial: 'Suscribirme sin prueba',
   links: { managementUrl: 'Gestionar suscripción', termsUrl: 'Términos', privacyUrl: 'Privacidad' },
-  linkFailed: 'No se pudo abrir el enlace.',
   welcome: 'Ya tienes Premium',
   restored: 'Se restauró tu suscripción',
   notices: {

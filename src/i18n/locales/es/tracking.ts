@@ -16,7 +16,7 @@ export const tracking = {
     noLocation: 'Sin registro',
     noSignal: 'Sin señal GPS',
     stopped: 'Registro detenido',
-    cannotSave: 'No se guarda',
+    cannotSave: 'Sin guardar',
   },
   statusDetails: {
     loading: 'Comprobando…',

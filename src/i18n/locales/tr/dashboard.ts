@@ -1,10 +1,8 @@
 export const dashboard = {
   thisWeek: 'Bu hafta',
   noDrives: 'Henüz sürüş yok. Yola çık veya Başlat’a dokun.',
-  addEarnings: 'Kazanç ekle',
-  addExpense: 'Gider ekle',
   recentOffers: 'Son teklifler',
-  allOffers: 'Bütün teklifleri gör',
+  allOffers: 'Tümünü gör',
   checkOffer: 'Değip değmediğini görmek için bir teklif hesapla',
   showMore_one: '{{count}} uyarı daha',
   showMore_other: '{{count}} uyarı daha',

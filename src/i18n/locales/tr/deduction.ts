@@ -4,14 +4,14 @@ export const deduction = {
   example: '{{miles}} iş mili {{amount}} indirim sağlar.',
   taxYears: 'Vergi yılları',
   rule: 'Her sürüş, başladığı günün oranını kullanır. Kişisel miller hiçbir zaman sayılmaz.',
+  coveredCosts: 'Oran yakıtı, bakımı ve sigortayı zaten kapsar; bunları ayrıca düşemezsin.',
   showEarlierYear: 'Daha eski bir yıl göster',
-  dayPattern: 'D MMM',
   sources: {
     irs: { title: 'IRS oranı', detail: '{{year}} yılında iş sürüşleri için standart mil oranı.' },
     custom: { title: 'Senin oranın', detail: '{{year}} oranını sen belirledin.' },
     default: {
       title: 'Onaylanmadı',
-      detail: 'Worthmile’da {{year}} için IRS oranı yok. irs.gov’da “standard mileage rates” diye ara.',
+      detail: 'Worthmile’da {{year}} için IRS oranı yok.',
     },
   },
   banner: {
@@ -21,6 +21,7 @@ export const deduction = {
   form: {
     title: '{{year}} oranı',
     rate: 'Mil başına oran',
+    lookUp: 'irs.gov’da bak',
     firstRate: '1 Ocak’tan itibaren oran',
     hasChange: 'Oran yıl içinde değişiyor',
     changedRate: 'Yeni oran',

@@ -1,13 +1,12 @@
 export const drives = {
   add: 'Sürüş ekle',
   edit: 'Sürüşü düzenle',
-  reports: 'Mil raporu',
   badges: {
     recording: 'Kayıtta',
     locating: 'Aranıyor…',
     edited: 'Düzenlendi',
     auto: 'Otomatik',
-    manual: 'Elle',
+    manual: 'Manuel',
   },
   purposes: {
     pickup: 'İş · Almaya gidiş',
@@ -17,7 +16,6 @@ export const drives = {
   },
   noAddress: 'Adres yok',
   inProgress: 'Yolda',
-  hoursAndMinutes: '{{hours}} sa {{minutes}} dk',
   workTotal: 'İş için {{distance}} · {{deduction}}',
   personalTotal: 'Kişisel {{distance}}',
   purpose: 'Amaç',
@@ -52,6 +50,7 @@ export const drives = {
   },
   form: {
     distance: 'Mesafe',
+    noLocation: 'Worthmile tam konumun olmadan kayıt yapamaz. Bu sürüşü kendin gir.',
     distanceRequired: '0’dan büyük bir mesafe gir.',
     started: 'Başlangıç',
     ended: 'Bitiş',

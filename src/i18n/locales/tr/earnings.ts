@@ -24,7 +24,6 @@ export const earnings = {
     logged_other: '{{amount}} zaten kayıtlı ({{count}} kayıt)',
     loggedHint: '{{platform}} · {{day}}. Bu tutar üstüne eklenir.',
     offerHint: 'Bu bir teklifin ödemesi; tarihi teklifle aynı kalır. Silersen teklifteki ödeme de silinir.',
-    save: 'Kazancı kaydet',
     delete: 'Kazancı sil',
   },
   picker: {

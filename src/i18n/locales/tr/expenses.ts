@@ -16,7 +16,6 @@ export const expenses = {
     spentAt: 'Tarih ve saat',
     vehicle: 'Araç',
     noVehicle: 'Araç yok',
-    save: 'Gideri kaydet',
     delete: 'Gideri sil',
   },
   categories: {

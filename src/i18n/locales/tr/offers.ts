@@ -16,6 +16,7 @@ export const offers = {
   noDistance: 'mesafe yok',
   noTime: 'süre yok',
   afterCosts: 'Net {{amount}}',
+  notSaved: 'Kaydedilmedi: depolama dolu',
   filterLabel: 'Sonuca göre filtrele',
   offerCount_one: '{{count}} teklif',
   offerCount_other: '{{count}} teklif',
@@ -58,12 +59,11 @@ export const offers = {
   },
   settings: {
     title: 'Teklif ayarları',
-    targets: 'Hedeflerin',
-    rule: 'İki hedef de tutarsa Kabul et, biri tutarsa Sınırda, hiçbiri tutmazsa Reddet görürsün. Eski tekliflerin sonucu değişmez.',
+    legend: { accept: 'İki hedef de', borderline: 'Tek hedef', decline: 'Hiçbiri' },
+    pastOffers: 'Eski tekliflerin sonucu değişmez.',
     minPerDistance: 'En az kazanç ({{perDistance}})',
     minPerHour: 'En az kazanç (saat başına)',
     carCost: 'Araç masrafı ({{perDistance}})',
     carCostHint: 'Yakıt ve yıpranma. Sana kalanı gösterir, sonucu değiştirmez.',
-    save: 'Hedefleri kaydet',
   },
 };

@@ -9,7 +9,7 @@ export const onboarding = {
     milesTitle: 'Her iş milini kaydet',
     milesDetail: 'Sen sürerken GPS vergi dökümünü hazırlar.',
     profitTitle: 'Gerçek kârını bil',
-    profitDetail: 'Günden yıla, kazanç eksi gider.',
+    profitDetail: 'Gün, hafta, ay ve yıl için kazanç eksi gider.',
     start: 'Başla',
     skipAll: 'Kurulumu atla',
   },
@@ -23,6 +23,8 @@ export const onboarding = {
     headline: 'Sürüşleri otomatik kaydet',
     message:
       'Worthmile, uygulama kapalıyken bile sürüşleri algılayıp ölçmek için konumunu kullanır. Telefon sorduğunda her zaman izin ver.',
+    iosMessage:
+      'Worthmile, uygulama kapalıyken bile sürüşleri algılayıp ölçmek için konumunu kullanır. Telefonun şimdi soracak; karar senin.',
     work: 'Sürüşler vergi indirimine sayılır.',
     personal: 'Kaydedilir ama indirime sayılmaz. Özel işlerin için.',
     off: 'Hiçbir şey kaydedilmez.',
@@ -39,8 +41,8 @@ export const onboarding = {
     allow: 'Bildirimlere izin ver',
   },
   targets: {
-    headline: 'Zamanına ne değer?',
-    message: 'İki hedefi de karşılayan teklifte Kabul et görürsün.',
+    headline: 'Hangi teklif sana uyar?',
+    message: 'Yola çıkacağın en düşük kazancı belirle. Her teklif buna göre tartılır.',
     finish: 'Kurulumu bitir',
   },
 };

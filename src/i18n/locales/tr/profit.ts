@@ -4,7 +4,6 @@ export const profit = {
   chartTitles: { day: 'Biriken kâr', week: 'Günlük kâr', month: 'Günlük kâr', year: 'Aylık kâr' },
   chartSummary: '{{title}}. En yüksek: {{highest}}. En düşük: {{lowest}}.',
   noRecords: 'Grafiği görmek için kazanç veya gider ekle.',
-  shortDatePattern: 'D MMM',
   hourPattern: 'HH:mm',
   earnings: 'Kazanç',
   earningsDetail: 'Ödemeler ve bahşişler',
@@ -14,6 +13,5 @@ export const profit = {
   deduction: 'Vergi indirimi',
   deductionNote: 'Vergi indirimi, vergilendirilen gelirini düşürür. Kâra dahil değildir.',
   byPlatform: 'Platforma göre kazanç',
-  report: 'Mil raporu',
   reportDetail: 'Vergi beyanın için PDF döküm',
 };

@@ -33,7 +33,7 @@ export const reader = {
   limits:
     'Uber, Android 14 ve sonrasında tekliflerini gizleyebilir. Bazı uygulamaların koşulları bu tür araçları kısıtlar.',
   consent: {
-    headline: 'Dokunmadan önce değip değmediğini bil',
+    headline: 'Kabul etmeden önce değip değmediğini gör',
     message:
       'Worthmile, kapalıyken bile seçtiğin uygulamaların ekranını okumak için Android’in erişilebilirlik hizmetini kullanır.',
     dataTitle: 'Yalnızca üç rakamı saklar',

@@ -17,7 +17,7 @@ export const subscription = {
   },
   endDates: { trial: 'Deneme bitişi: {{date}}', active: '{{date}} tarihine kadar ödendi' },
   benefits: {
-    overlay: { title: 'Teklif kartı', detail: 'Teklife değer mi, uygulamanın üzerinde hemen gör' },
+    overlay: { title: 'Teklif kartı', detail: 'Teklifin değip değmediğini uygulamanın üzerinde gör' },
     reports: { title: 'PDF mil raporları', detail: 'Vergin için tarih, adres ve sayaç değerleri' },
     sharing: { title: 'Muhasebecin için hazır', detail: 'İstediğin araç ve dönemin kaydını gönder' },
   },
@@ -49,9 +49,8 @@ export const subscription = {
     year_other: '{{count}} yılda bir',
   },
   renewalTerms: {
-    play: 'Google Play’den iptal edene kadar otomatik yenilenir.',
-    appStore:
-      'Ücret Apple Hesabından alınır. Dönem bitmeden en az 24 saat önce iptal etmezsen otomatik yenilenir.',
+    android: 'Google Play’den iptal edene kadar otomatik yenilenir.',
+    ios: 'Ücret Apple Hesabından alınır. Dönem bitmeden en az 24 saat önce iptal etmezsen otomatik yenilenir.',
   },
   actions: {
     startTrial: 'Ücretsiz denemeyi başlat',
@@ -60,7 +59,6 @@ export const subscription = {
   },
   skipTrial: 'Deneme olmadan abone ol',
   links: { managementUrl: 'Aboneliği yönet', termsUrl: 'Koşullar', privacyUrl: 'Gizlilik' },
-  linkFailed: 'Bağlantı açılamadı.',
   welcome: 'Premium’a hoş geldin',
   restored: 'Aboneliğin geri yüklendi',
   notices: {

@@ -12,7 +12,7 @@ export const tracking = {
     recording: 'Kayıtta',
     waiting: 'Takip açık',
     off: 'Takip kapalı',
-    manualOnly: 'Elle takip',
+    manualOnly: 'Manuel takip',
     noLocation: 'Takip yapılmıyor',
     noSignal: 'GPS sinyali yok',
     stopped: 'Takip durdu',
@@ -69,9 +69,10 @@ export const tracking = {
     startSpeed: 'Başlama hızı ({{unit}})',
     startSpeedHint:
       'Sürüş, {{speed}} {{unit}} üzerinde bir dakika gidince başlar ve park ettiğin yerden sayılır.',
-    stopDelay: 'Bitiş süresi (dakika)',
+    stopDelay: 'Bekleme süresi (dakika)',
     stopDelayHint: 'Sürüş, {{minutes}} dakika durunca biter. Daha kısa molalar aynı sürüşte kalır.',
-    manualNote: 'Kendin başlattığın sürüş, Durdur’a dokunana ya da 2 saat park edene kadar sürer.',
+    manualNote:
+      'Kendin başlattığın sürüş, Durdur’a dokunana ya da araç 2 saat hareketsiz kalana kadar sürer.',
     privacyNote: 'Rotalar telefonunda kalır ve 30 gün sonra silinir. Sürüşlerin ve toplamların saklanır.',
   },
 };

@@ -6,9 +6,9 @@ import {
   type Plan,
   type StoreEntitlement,
 } from '../../billing';
-import { limitDuration } from './limit-duration';
 import type { StoreConfig } from './store-config';
 import type { StoreKitModule, StoreKitProduct, StoreKitTransaction } from './store-kit-module';
+import { applyStoreTimeout } from './store-timeout';
 
 const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
 
@@ -55,7 +55,7 @@ export function createAppStoreBilling(storeKit: StoreKitModule, config: StoreCon
   }
 
   async function getEntitlement(): Promise<StoreEntitlement> {
-    const transactions = await limitDuration(storeKit.getCurrentEntitlements().catch(throwBillingError));
+    const transactions = await applyStoreTimeout(storeKit.getCurrentEntitlements().catch(throwBillingError));
     void finishTransactions();
     const transaction = transactions.find((candidate) => candidate.productId === productId);
     return transaction?.isVerified ? mapTransaction(transaction) : NO_ENTITLEMENT;
@@ -79,7 +79,7 @@ export function createAppStoreBilling(storeKit: StoreKitModule, config: StoreCon
 
   return {
     links: { ...links, managementUrl: MANAGEMENT_URL },
-    getPlan: () => limitDuration(storeKit.getProduct(productId).then(mapProduct, throwBillingError)),
+    getPlan: () => applyStoreTimeout(storeKit.getProduct(productId).then(mapProduct, throwBillingError)),
     getEntitlement,
     // The App Store applies the trial to any purchase by an eligible account.
     startTrial: purchase,

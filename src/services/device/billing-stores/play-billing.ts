@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { BillingError, type Billing, type StoreEntitlement } from '../../billing';
-import { limitDuration } from './limit-duration';
 import { isPaid, mapPurchases, requireSuccess, selectPlan, type PlayPlan } from './play-mapping';
 import {
   RESPONSE_CODES,
@@ -10,6 +9,7 @@ import {
   type PlayResult,
 } from './play-module';
 import type { StoreConfig } from './store-config';
+import { applyStoreTimeout } from './store-timeout';
 
 const MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
 
@@ -18,14 +18,14 @@ export function createPlayBilling(play: PlayModule, { productId, ...links }: Sto
 
   /** Connects once, or again after a failed attempt. The client restores a lost connection itself. */
   async function runRequest<Result extends PlayResult>(request: () => Promise<Result>): Promise<Result> {
-    connection ??= limitDuration(play.startConnection())
+    connection ??= applyStoreTimeout(play.startConnection())
       .then(requireSuccess)
       .catch((error: unknown) => {
         connection = null;
         throw error;
       });
     await connection;
-    return requireSuccess(await limitDuration(request()));
+    return requireSuccess(await applyStoreTimeout(request()));
   }
 
   async function queryPlan(): Promise<PlayPlan> {

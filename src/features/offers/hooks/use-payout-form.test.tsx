@@ -127,7 +127,7 @@ test('shows the payout that the earning was edited to', async () => {
   await pressButton(/Counted in your earnings/);
 
   await typeText('Tips', '3');
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   expect(screen.getByLabelText('Payout received')).toHaveDisplayValue('17.50');
 });
@@ -145,7 +145,7 @@ test('keeps the platform that the driver chose when the payout changes', async (
   await savePayout('14.50');
   await pressButton(/Counted in your earnings/);
   await selectRadio('Lyft');
-  await pressButton('Save earnings');
+  await pressButton('Save');
 
   await savePayout('15');
 
@@ -169,4 +169,16 @@ test('keeps the earning when the offer is deleted', async () => {
   await answerDialog(app, true);
 
   expect(listStoredEarnings(app)).toMatchObject([{ offerId: null, amountCents: 1450 }]);
+});
+
+test.each([
+  ['Not marked', 'Accepted'],
+  ['Declined', 'Declined'],
+])('saving a payout changes the decision "%s" to "%s"', async (decision, expectedDecision) => {
+  await renderOffer();
+  await selectRadio(decision);
+
+  await savePayout('14');
+
+  expect(screen.getByRole('radio', { name: expectedDecision })).toBeChecked();
 });

@@ -1,9 +1,6 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { useEffect, useMemo } from 'react';
+import type { Control } from 'react-hook-form';
 import { useSnackbar } from '@/components/ui/Snackbar';
-import { Column, Columns } from '@/components/ui/Stack';
-import { NumberField } from '@/components/ui/TextField';
 import { getTotalCents, type Earning } from '@/features/earnings/earning';
 import { useDeleteEarning } from '@/features/earnings/hooks/use-delete-earning';
 import { useDiscardGuard } from '@/forms/use-discard-guard';
@@ -13,15 +10,23 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
 import type { Offer } from '../offer';
 import { useSaveReceivedPayoutMutation } from '../offer-api';
-import { createPayoutFormSchema, formatPayoutInput, type ReceivedPayout } from '../received-payout';
+import {
+  createPayoutFormSchema,
+  formatPayoutInput,
+  type PayoutInput,
+  type ReceivedPayout,
+} from '../received-payout';
 
-interface ReceivedPayoutFormProps {
-  offer: Offer;
-  /** The offer's earning, which is its payout received. */
-  earning: Earning | null;
+export type PayoutFormControl = Control<PayoutInput, unknown, ReceivedPayout | null>;
+
+interface PayoutForm {
+  control: PayoutFormControl;
+  isDirty: boolean;
+  submitForm: () => void;
 }
 
-export function ReceivedPayoutForm({ offer, earning }: ReceivedPayoutFormProps): ReactNode {
+/** Edits `earning`, which is the payout received for `offer`. */
+export function usePayoutForm(offer: Offer, earning: Earning | null): PayoutForm {
   const formatter = useFormatter();
   const { t } = formatter;
   const save = useSave();
@@ -55,23 +60,5 @@ export function ReceivedPayoutForm({ offer, earning }: ReceivedPayoutFormProps):
     else if (earning) await deleteEarning(earning.id);
   });
 
-  return (
-    <>
-      <Column gap="sm">
-        <Columns>
-          <NumberField control={control} name="totalCents" prefix="$" label={t('offers.detail.received')} />
-          <NumberField
-            control={control}
-            name="tipsCents"
-            prefix="$"
-            label={t('offers.detail.receivedTips')}
-          />
-        </Columns>
-        <AppText variant="caption" color="secondaryText">
-          {t('offers.detail.receivedHint')}
-        </AppText>
-      </Column>
-      {formState.isDirty && <Button label={t('common.save')} onPress={submitForm} />}
-    </>
-  );
+  return { control, isDirty: formState.isDirty, submitForm };
 }

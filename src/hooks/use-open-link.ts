@@ -5,6 +5,5 @@ import { useSnackbar } from '@/components/ui/Snackbar';
 export function useOpenLink(): (url: string) => void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  return (url) =>
-    void Linking.openURL(url).catch(() => showSnackbar({ message: t('subscription.linkFailed') }));
+  return (url) => void Linking.openURL(url).catch(() => showSnackbar({ message: t('errors.linkFailed') }));
 }
