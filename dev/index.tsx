@@ -2,9 +2,10 @@ import 'expo';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { createRuntime } from '@/app/runtime';
-import { createPreviewServices, fontScale } from './preview/create-preview-services';
+import { createPreviewServices } from './preview/create-preview-services';
 import { applyFontScale } from './preview/font-scale';
 import { loadFonts } from './preview/load-fonts';
+import { fontScale } from './preview/phone-settings';
 import { Preview } from './preview/Preview';
 
 async function startPreview(): Promise<void> {
@@ -12,7 +13,7 @@ async function startPreview(): Promise<void> {
   // Hides inactive tabs from focus and screen readers, as on a phone.
   enableScreens();
   applyFontScale(fontScale.get());
-  const root = createRoot(document.getElementById('root')!);
+  const root = createRoot(document.getElementById('root')!, { onCaughtError: console.info });
   root.render(<Preview runtime={createRuntime(services)} services={services} />);
 }
 

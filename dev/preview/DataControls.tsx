@@ -3,8 +3,10 @@ import type { Runtime } from '@/app/runtime';
 import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { RECORD_TAGS, recordsApi } from '@/store/records-api';
 import { insertSampleHistory, type HistorySize } from '../samples/sample-history';
-import { ControlGroup } from './controls';
+import { ControlGroup, SelectControl } from './controls';
 import { resetPreview } from './create-preview-services';
+import { activeFault, FAULTS } from './faults';
+import { useObservable } from './use-observable';
 
 const PREVIEW_HISTORY_SIZE: HistorySize = {
   dayCount: 60,
@@ -22,19 +24,20 @@ export function DataControls({ runtime }: { runtime: Runtime }): ReactNode {
     });
   }
 
-  /** Every write fails until the preview is reloaded. */
-  function fillDisk(): void {
-    runtime.services.database.getAllSync('PRAGMA query_only = ON', []);
-  }
-
   return (
     <ControlGroup title="Data">
       <button onClick={loadSampleHistory}>Load sample history</button>
       <button onClick={() => runtime.runTask((dispatch) => dispatch(completeOnboarding()))}>
         Skip onboarding
       </button>
-      <button onClick={fillDisk}>Fill the disk</button>
+
       <button onClick={resetPreview}>Reset to a fresh install</button>
+      <SelectControl
+        label="Fault"
+        options={FAULTS}
+        value={useObservable(activeFault)}
+        onChange={activeFault.set}
+      />
     </ControlGroup>
   );
 }

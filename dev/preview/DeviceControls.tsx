@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { THEME_PREFERENCES, updatePreferences } from '@/store/preferences-slice';
 import { DISTANCE_UNITS } from '@/units/distance';
 import { ControlGroup, SelectControl } from './controls';
-import { fontScale, operatingSystem, screenWidth } from './create-preview-services';
+import { fontScale, operatingSystem, screenWidth } from './phone-settings';
 import { useObservable } from './use-observable';
 
 export function DeviceControls(): ReactNode {

@@ -28,7 +28,7 @@ export function OfferControls({
 
   function sendReading(reading: SampleReading): void {
     setServiceState('connected');
-    void runtime.runTask(recordOfferReading(stampReading(reading)));
+    runtime.runTask(recordOfferReading(stampReading(reading))).catch(console.info);
   }
 
   return (

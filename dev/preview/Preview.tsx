@@ -5,12 +5,12 @@ import type { AppStore } from '@/app/create-store';
 import type { Runtime } from '@/app/runtime';
 import type { FakeServices } from '../fakes/create-fake-services';
 import { AddressControls } from './AddressControls';
-import { screenWidth } from './create-preview-services';
 import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
 import { FakeDialog } from './FakeDialog';
 import { FakeOverlay } from './FakeOverlay';
 import { OfferControls } from './OfferControls';
+import { screenWidth } from './phone-settings';
 import { SubscriptionControls } from './SubscriptionControls';
 import { TrackingControls } from './TrackingControls';
 import { useObservable } from './use-observable';
@@ -20,7 +20,7 @@ import './preview.css';
 export function Preview({ runtime, services }: { runtime: Runtime; services: FakeServices }): ReactNode {
   const { offerReader, dialogs } = services;
   const [store, setStore] = useState<AppStore | null>(null);
-  useEffect(() => void runtime.start().then(setStore, console.error), [runtime]);
+  useEffect(() => void runtime.start().then(setStore, console.info), [runtime]);
 
   return (
     <div className="preview">

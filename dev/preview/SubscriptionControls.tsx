@@ -9,7 +9,7 @@ import type { FakeServices } from '../fakes/create-fake-services';
 import { PURCHASE_OUTCOMES, STORE_CONNECTIONS, TRIAL_OFFERS } from '../fakes/fake-billing';
 import { FLAG_RESPONSES } from '../fakes/fake-early-access-flag';
 import { ControlGroup, SelectControl } from './controls';
-import { persistObservable } from './create-preview-services';
+import { persistObservable } from './persist-observable';
 import { useObservable } from './use-observable';
 
 interface SubscriptionControlsProps {

@@ -1,26 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clear, get, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
-import { createObservable, type Observable } from '../fakes/observable';
 import { openSqlJsDatabase, type SqlJsDatabase } from '../fakes/sql-js-database';
 import { createBrowserFileServices } from './browser-files';
+import { injectFaults } from './faults';
+import { persistObservable } from './persist-observable';
+import { fontScale, operatingSystem, screenWidth } from './phone-settings';
 
 const DATABASE_KEY = 'database';
-
-/** Restores `observable` from localStorage, and stores each change. */
-export function persistObservable<State>(key: string, observable: Observable<State>): Observable<State> {
-  const storedJson = localStorage.getItem(key);
-  if (storedJson) observable.set(JSON.parse(storedJson) as State);
-  observable.subscribe(() => localStorage.setItem(key, JSON.stringify(observable.get())));
-  return observable;
-}
-
-export const operatingSystem = persistObservable(
-  'operatingSystem',
-  createObservable<'android' | 'ios'>('android'),
-);
-export const fontScale = persistObservable('fontScale', createObservable(1));
-export const screenWidth = persistObservable('screenWidth', createObservable(390));
 
 async function openPersistentDatabase(): Promise<SqlJsDatabase> {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,7 +29,7 @@ export async function createPreviewServices(): Promise<FakeServices> {
     ...(operatingSystem.get() === 'ios' && { offerReader: null }),
   });
   if (services.offerReader) persistObservable('readerStatus', services.offerReader.status);
-  return services;
+  return injectFaults(services);
 }
 
 export async function resetPreview(): Promise<void> {

@@ -1,5 +1,5 @@
 import { createObservable } from '../fakes/observable';
-import { persistObservable } from './create-preview-services';
+import { persistObservable } from './persist-observable';
 
 const offsetMs = persistObservable('clockOffsetMs', createObservable(0));
 const getRealNowMs = Date.now;

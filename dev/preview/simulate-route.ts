@@ -5,7 +5,7 @@ import type { LocationFix } from '@/services/location';
 import type { FakeLocationService } from '../fakes/fake-location';
 import { createObservable } from '../fakes/observable';
 import { createSimulatedCar, splitIntoBatches, type SimulatedCar } from '../samples/simulated-car';
-import { persistObservable } from './create-preview-services';
+import { persistObservable } from './persist-observable';
 import { advanceClockTo } from './preview-clock';
 
 const INACCURATE_RADIUS_M = 1000;

@@ -70,10 +70,10 @@ export async function recordMoney(preview: Preview): Promise<void> {
   await preview.press('Add earnings');
   await preview.getField('Pay before tips').fill('120');
   await preview.getField('Tips').fill('30');
-  await preview.press('Save earnings');
+  await preview.press('Save');
   await preview.press('Add expense');
   await preview.getField('Amount').fill('40');
-  await preview.press('Save expense');
+  await preview.press('Save');
 }
 
 /** Expects each accessible label in `totals`, such as "Deduction: $2.32", on the Dashboard and on Profit. */

@@ -11,8 +11,8 @@ import {
 } from './driver-week-steps';
 import { expect, test } from './preview';
 
-const IOS_PERMISSION_BUTTONS = ['Allow location', 'Allow notifications'];
-const ANDROID_PERMISSION_BUTTONS = [...IOS_PERMISSION_BUTTONS, 'Agree and open settings'];
+const IOS_PERMISSION_BUTTONS = ['Continue', 'Allow notifications'];
+const ANDROID_PERMISSION_BUTTONS = ['Allow location', 'Allow notifications', 'Agree and open settings'];
 
 test.beforeEach(({ preview }) => startWeek(preview));
 
@@ -82,6 +82,7 @@ test('a week in kilometers is deducted by the mile', async ({ preview }) => {
 
 test('a week adds up on iOS, which has no offer reading', async ({ preview, page }) => {
   await Promise.all([page.waitForEvent('load'), preview.selectControl('System', 'ios')]);
+  await preview.selectControl('Location', 'undetermined');
   await completeOnboarding(preview, IOS_PERMISSION_BUTTONS);
   await simulateDrive(preview, 'Trip');
   await advanceDays(preview, 6);

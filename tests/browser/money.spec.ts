@@ -4,7 +4,7 @@ import { expect, test, type Preview } from './preview';
 async function addExpense(preview: Preview, amount: string): Promise<void> {
   await preview.press('Add expense');
   await preview.getField('Amount').fill(amount);
-  await preview.press('Save expense');
+  await preview.press('Save');
 }
 
 async function swipeExpense(preview: Preview, amount: string): Promise<void> {

@@ -43,3 +43,11 @@ test('scrolling loads older offers', async ({ preview, page }) => {
     expect(await preview.phone.getByText(/met both targets/).count()).toBeGreaterThan(3);
   }).toPass();
 });
+
+test('the keyboard’s Next key moves through an offer’s fields', async ({ preview }) => {
+  await preview.press('Check an offer');
+
+  await preview.getField('Payout').press('Enter');
+
+  await expect(preview.getField('Miles')).toBeFocused();
+});

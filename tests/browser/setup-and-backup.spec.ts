@@ -24,7 +24,7 @@ test('a double tap does not skip an onboarding step', async ({ preview }) => {
 test('an exported file restores its records', async ({ preview, page }) => {
   await preview.press('Add earnings');
   await preview.getField('Pay before tips').fill('80');
-  await preview.press('Save earnings');
+  await preview.press('Save');
   await preview.press('Settings');
   await preview.press('Export and restore');
   const [download] = await Promise.all([page.waitForEvent('download'), preview.press('Export a backup')]);

@@ -22,7 +22,7 @@ defineScene('money expenses', async ({ preview, t, capture }) => {
   await capture('expenses-errors');
   await preview.getField(t('expenses.form.amount')).fill('12500');
   await preview.phone.getByLabel(`${t('expenses.form.spentAt')}: ${t('dates.date')}`).fill('2025-09-15');
-  await preview.press(t('expenses.form.save'));
+  await preview.press(t('common.save'));
   await capture('expenses-other-month');
   await preview.press(t('expenses.viewMonth'));
   await capture('expenses-one');
@@ -51,6 +51,7 @@ defineScene('money offer payout', async ({ preview, t, capture }) => {
   await preview.getField(t('offers.detail.received')).fill('14.50');
   await preview.getField(t('offers.detail.receivedTips')).fill('4');
   await preview.press(t('common.save'));
+  await preview.getText(t('earnings.countedInEarnings')).waitFor();
   await preview.getText(t('common.saved')).waitFor({ state: 'hidden' });
   await preview.getText(t('offers.detail.delete')).scrollIntoViewIfNeeded();
   await capture('offers-payout');

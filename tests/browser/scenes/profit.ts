@@ -12,9 +12,9 @@ async function addRecord(
   recordType: 'earnings' | 'expenses',
   amount: string,
 ) {
-  await preview.press(t(recordType === 'earnings' ? 'dashboard.addEarnings' : 'dashboard.addExpense'));
+  await preview.press(t(`${recordType}.add`));
   await preview.getField(t(`${recordType}.form.amount`)).fill(amount);
-  await preview.press(t(`${recordType}.form.save`));
+  await preview.press(t('common.save'));
 }
 
 /** The app reads the clock again when it resumes. */
@@ -33,7 +33,7 @@ defineScene('dashboard', async ({ preview, t, capture }) => {
   await preview.press(t('common.dismiss'));
   await preview.press(t('dashboard.thisWeek'), 'radio');
   await capture('dashboard');
-  await preview.getText(t('dashboard.allOffers')).scrollIntoViewIfNeeded();
+  await preview.phone.getByRole('button', { name: ' · ' }).last().scrollIntoViewIfNeeded();
   await capture('dashboard-offers');
 });
 

@@ -28,22 +28,11 @@ defineScene('app settings', async ({ preview, t, capture }) => {
   await capture('settings-restore-error');
 });
 
-defineScene('start-up failures', async ({ preview, t, capture }) => {
-  const { page } = preview;
-  // The preview logs each failed start.
-  await page.addInitScript(() => void (console.error = () => {}));
-
-  async function restartWithStoredState(storedText: string): Promise<void> {
-    await page.evaluate((text) => localStorage.setItem('persist:state', text), storedText);
-    await page.reload();
-  }
-
-  await restartWithStoredState(JSON.stringify({ _persist: '{"version":2}' }));
-  await preview.getText(t('settings.startup.newerVersion.title')).waitFor();
-  await capture('startup-newer-version');
-  await restartWithStoredState('{');
-  await preview.getText(t('settings.startup.invalidSettings.title')).waitFor();
-  await capture('startup-invalid-settings');
-  await preview.press(t('settings.startup.reset.action'));
-  await capture('startup-reset-settings');
+defineScene('onboarding on iOS', async ({ preview, t, capture }) => {
+  await Promise.all([preview.page.waitForEvent('load'), preview.selectControl('System', 'ios')]);
+  await preview.startOnboarding();
+  await preview.selectControl('Location', 'undetermined');
+  await preview.press(t('onboarding.welcome.start'));
+  await preview.press(t('common.notNow'));
+  await capture('onboarding-location-ios');
 });

@@ -26,9 +26,12 @@ defineScene('tracking states', async ({ preview, t, capture }) => {
   await capture('tracking-dropped');
 });
 
-defineScene('tracking permissions', async ({ preview, capture }) => {
+defineScene('tracking permissions', async ({ preview, t, capture }) => {
   await preview.selectControl('Location', 'denied');
   await capture('tracking-location-denied');
+  await preview.press(t('tracking.start'));
+  await capture('tracking-start-without-location');
+  await preview.goBack();
   await preview.selectControl('Location', 'whileUsing');
   await capture('tracking-while-using');
   await preview.selectControl('Precise location', 'off');
@@ -47,12 +50,4 @@ defineScene('tracking settings', async ({ preview, t, capture }) => {
   await preview.goBack();
   await preview.goBack();
   await capture('tracking-manual-only');
-});
-
-defineScene('tracking on a full disk', async ({ preview, t, capture }) => {
-  await preview.getText(t('tracking.statusTitles.waiting')).waitFor();
-  await preview.clickControl('Fill the disk');
-  await preview.clickControl('Drive 1 mi');
-  await preview.getText(t('tracking.banners.cannotSave.message')).waitFor();
-  await capture('tracking-cannot-save');
 });

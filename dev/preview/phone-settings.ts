@@ -1,0 +1,9 @@
+import { createObservable } from '../fakes/observable';
+import { persistObservable } from './persist-observable';
+
+export const operatingSystem = persistObservable(
+  'operatingSystem',
+  createObservable<'android' | 'ios'>('android'),
+);
+export const fontScale = persistObservable('fontScale', createObservable(1));
+export const screenWidth = persistObservable('screenWidth', createObservable(390));
