@@ -1,5 +1,6 @@
 import { createBlankDrive, type Drive } from '@/features/drives/drive';
 import { deleteDrive, getDrive, saveDrive } from '@/features/drives/drive-repository';
+import { getLastReadingTimeMs } from '@/features/vehicles/odometer-repository';
 import { getDefaultVehicle, getVehicle } from '@/features/vehicles/vehicle-repository';
 import type { LocationFix } from '@/services/location';
 import type { Services } from '@/services/services';
@@ -69,14 +70,27 @@ export class DriveWriter {
     return this.openDrive({ ...this.currentDrive, startAtMs: (from ?? to).timestampMs, point: from });
   }
 
+  /** The odometer log orders a drive by its start, so the miles after a reading need a drive of their own. */
+  private splitAtReading(drive: Drive, { from, to }: EventOf<'extend'>): Drive {
+    const readingAtMs = getLastReadingTimeMs(this.services.database, drive.vehicleId) ?? -Infinity;
+    if (!from || readingAtMs <= drive.startAtMs || readingAtMs >= to.timestampMs) return drive;
+    this.unsavedDrive = drive;
+    this.closeDrive({ point: from, isSplit: true });
+    return this.openDrive({
+      ...this.currentDrive!,
+      startAtMs: Math.max(readingAtMs, from.timestampMs),
+      point: from,
+    });
+  }
+
   private extendDrive(event: EventOf<'extend'>): void {
-    const drive = this.getRecordingDrive(event);
+    const drive = this.splitAtReading(this.getRecordingDrive(event), event);
     const start = drive.startLat === null && getStartFields(drive, event.to);
     insertTrackPoint(this.services.database, drive.id, event.to);
     this.unsavedDrive = { ...drive, ...start, distanceMiles: drive.distanceMiles + event.distanceMiles };
   }
 
-  private closeDrive({ point, isSplit }: EventOf<'close'>): void {
+  private closeDrive({ point, isSplit }: Omit<EventOf<'close'>, 'type'>): void {
     const { database } = this.services;
     const drive = this.loadDrive();
     this.unsavedDrive = null;

@@ -29,6 +29,11 @@ export function deleteOdometerReading(database: Database, id: string): void {
   recalculateOdometer(database, [getReadingPosition(stored)]);
 }
 
+export function getLastReadingTimeMs(database: Database, vehicleId: string): number | null {
+  const sql = 'SELECT MAX(recordedAtMs) AS recordedAtMs FROM odometerReadings WHERE vehicleId = ?';
+  return database.getFirstSync<{ recordedAtMs: number | null }>(sql, [vehicleId])!.recordedAtMs;
+}
+
 export function getCurrentOdometer(database: Database, vehicleId: string): number | null {
   return getOdometerBefore(
     database,
