@@ -34,13 +34,11 @@ export function formatOverlayContent(offer: Offer, formatter: Formatter): Overla
   };
 }
 
-/** Readings that are not stored cannot merge, so the ID comes from the card's values and a dismissal holds. */
+/** The overlay for an offer that could not be stored. */
 export function formatUnsavedOverlay(offer: Offer, formatter: Formatter): OverlayContent {
-  return {
-    ...formatOverlayContent(offer, formatter),
-    offerId: `unsaved-${offer.platform}-${offer.payoutCents}-${offer.miles}`,
-    afterCosts: formatter.t('offers.notSaved'),
-  };
+  const content = formatOverlayContent(offer, formatter);
+  const warning = formatter.t('offers.notSaved');
+  return { ...content, afterCosts: warning, accessibilityLabel: `${content.accessibilityLabel}, ${warning}` };
 }
 
 const EXAMPLE_VALUES = { payoutCents: 1200, miles: 8, minutes: 20 };

@@ -182,9 +182,9 @@ test('acknowledges a reading from a disabled platform without logging it', async
 });
 
 describe('on a full disk', () => {
-  async function sendUnsavedReadingAt(seconds) {
+  async function sendUnsavedReadingAt(seconds, values = {}) {
     failNextDatabaseCall(app, 'runSync');
-    await expect(sendReadingAt(seconds)).rejects.toThrow('disk I/O error');
+    await expect(sendReadingAt(seconds, values)).rejects.toThrow('disk I/O error');
   }
 
   test('the overlay has the verdict and says that the offer is not logged', async () => {
@@ -193,12 +193,29 @@ describe('on a full disk', () => {
     expect(getOverlay()).toMatchObject({ title: 'Accept', afterCosts: 'Not logged: storage is full' });
   });
 
-  test('the overlay keeps its offer id across readings of one card', async () => {
+  test('the overlay keeps its offer id while a card drifts', async () => {
+    await sendUnsavedReadingAt(0, { platform: 'uber', miles: 8 });
+    const { offerId } = getOverlay();
+
+    await sendUnsavedReadingAt(1, { platform: 'uber', miles: 7.9 });
+
+    expect(getOverlay().offerId).toBe(offerId);
+  });
+
+  test('a later offer with the same values gets a new offer id', async () => {
     await sendUnsavedReadingAt(0);
     const { offerId } = getOverlay();
 
+    await sendUnsavedReadingAt(3600);
+
+    expect(getOverlay().offerId).not.toBe(offerId);
+  });
+
+  test('an offer that was stored earlier keeps its usual overlay', async () => {
+    await sendReadingAt(0);
+
     await sendUnsavedReadingAt(1);
 
-    expect(getOverlay().offerId).toBe(offerId);
+    expect(getOverlay().afterCosts).toBe('$9.60 after costs');
   });
 });
