@@ -6,6 +6,7 @@ import { storeDrive } from '@tests/support/drive-records';
 import { storeEarning, storeExpense } from '@tests/support/money-records';
 import { sendReading } from '@tests/support/offer-readings';
 import { startReaderRuntime, startRuntime } from '@tests/support/start-runtime';
+import { createCar, sendFixes } from '@tests/support/tracking-steps';
 import { TABLE_NAMES } from './backup-format';
 import { readRecords } from './backup-repository';
 import { deleteAllData, restoreBackup } from './replace-data';
@@ -63,6 +64,14 @@ test('a drive in progress is exported as finished', async () => {
   expect((await exportParsedBackup(app)).records.drives).toMatchObject([
     { status: 'finished', endAtMs: Date.now() },
   ]);
+});
+
+test('a drive in progress is exported as ending at its last point', async () => {
+  const app = await startRuntime();
+  const car = createCar();
+  await sendFixes(app, [...car.drive(1), ...car.park(1)]);
+
+  expect((await exportParsedBackup(app)).records.drives).toMatchObject([{ endLat: car.getFix().lat }]);
 });
 
 describe('restore', () => {

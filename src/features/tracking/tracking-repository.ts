@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { Database } from '@/database/database';
 import type { Drive } from '@/features/drives/drive';
 import type { LocationFix } from '@/services/location';
+import type { Coordinates } from '@/units/haversine';
 import { MS_PER_MINUTE } from '@/units/time';
 import {
   createDetectorState,
@@ -48,6 +49,13 @@ export function insertTrackPoint(database: Database, driveId: string, fix: Locat
   database.runSync(
     'INSERT INTO trackPoints (driveId, timestampMs, lat, lon, accuracyM, speedMps) VALUES (?, ?, ?, ?, ?, ?)',
     [driveId, fix.timestampMs, fix.lat, fix.lon, fix.accuracyM, fix.speedMps],
+  );
+}
+
+export function getLastTrackPoint(database: Database, driveId: string): Coordinates | null {
+  return database.getFirstSync(
+    'SELECT lat, lon FROM trackPoints WHERE driveId = ? ORDER BY timestampMs DESC LIMIT 1',
+    [driveId],
   );
 }
 
