@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { createRuntime } from '@/app/runtime';
 import { createPreviewServices } from './preview/create-preview-services';
+import { logFailure } from './preview/faults';
 import { applyFontScale } from './preview/font-scale';
 import { loadFonts } from './preview/load-fonts';
 import { fontScale } from './preview/phone-settings';
@@ -13,7 +14,7 @@ async function startPreview(): Promise<void> {
   // Hides inactive tabs from focus and screen readers, as on a phone.
   enableScreens();
   applyFontScale(fontScale.get());
-  const root = createRoot(document.getElementById('root')!, { onCaughtError: console.info });
+  const root = createRoot(document.getElementById('root')!, { onCaughtError: logFailure });
   root.render(<Preview runtime={createRuntime(services)} services={services} />);
 }
 

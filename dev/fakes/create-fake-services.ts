@@ -49,6 +49,7 @@ export async function createFakeServices(overrides: Partial<FakeServices> = {}):
     DateTimeInput: FakeDateTimeInput,
     dialogs: createFakeDialogs(),
     haptics: { playLightImpact() {} },
+    screenReader: { announce() {} },
     crashReporter: createFakeCrashReporter(),
     setSystemTheme() {},
     createId: () => crypto.randomUUID(),

@@ -6,6 +6,7 @@ import { useAppDispatch } from '@/store/hooks';
 import type { FakeOfferReader } from '../fakes/fake-offer-reader';
 import { SAMPLE_READINGS, stampReading, type SampleReading } from '../samples/sample-offers';
 import { ControlGroup, SelectControl } from './controls';
+import { logFailure } from './faults';
 import { useObservable } from './use-observable';
 
 const SERVICE_STATES = ['off', 'disconnected', 'connected'] as const;
@@ -28,7 +29,7 @@ export function OfferControls({
 
   function sendReading(reading: SampleReading): void {
     setServiceState('connected');
-    runtime.runTask(recordOfferReading(stampReading(reading))).catch(console.info);
+    runtime.runTask(recordOfferReading(stampReading(reading))).catch(logFailure);
   }
 
   return (

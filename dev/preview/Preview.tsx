@@ -9,6 +9,7 @@ import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
 import { FakeDialog } from './FakeDialog';
 import { FakeOverlay } from './FakeOverlay';
+import { logFailure } from './faults';
 import { OfferControls } from './OfferControls';
 import { screenWidth } from './phone-settings';
 import { SubscriptionControls } from './SubscriptionControls';
@@ -20,7 +21,7 @@ import './preview.css';
 export function Preview({ runtime, services }: { runtime: Runtime; services: FakeServices }): ReactNode {
   const { offerReader, dialogs } = services;
   const [store, setStore] = useState<AppStore | null>(null);
-  useEffect(() => void runtime.start().then(setStore, console.info), [runtime]);
+  useEffect(() => void runtime.start().then(setStore, logFailure), [runtime]);
 
   return (
     <div className="preview">

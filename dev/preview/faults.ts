@@ -11,11 +11,16 @@ type Fault = (typeof FAULTS)[number];
 
 export const activeFault = persistObservable('fault', createObservable<Fault>('none'));
 
+/** Logs `error` as an error, which fails a browser test, unless a fault was asked for. */
+export function logFailure(error: unknown): void {
+  console[activeFault.get() === 'none' ? 'error' : 'info'](error);
+}
+
 /** Returns `operation`, made to throw while `fault` is active. */
-function failDuring<Parameters extends unknown[], Result>(
+function wrapWithFault<Arguments extends unknown[], Result>(
   fault: Fault,
-  operation: (...parameters: Parameters) => Result,
-): (...parameters: Parameters) => Result {
+  operation: (...parameters: Arguments) => Result,
+): (...parameters: Arguments) => Result {
   return (...parameters) => {
     if (activeFault.get() === fault) throw new Error(`Fault ${fault} is active`);
     return operation(...parameters);
@@ -24,17 +29,17 @@ function failDuring<Parameters extends unknown[], Result>(
 
 export function injectFaults(services: FakeServices): FakeServices {
   const { database, stateStorage, DateTimeInput } = services;
-  const readSetting = failDuring('settingsRead', stateStorage.getItem);
+  const readSetting = wrapWithFault('settingsRead', stateStorage.getItem);
   return {
     ...services,
     database: {
       ...database,
-      runSync: failDuring('fullDisk', database.runSync),
-      getAllSync: failDuring('listRead', database.getAllSync) as Database['getAllSync'],
-      execSync: failDuring('migration', database.execSync),
+      runSync: wrapWithFault('fullDisk', database.runSync),
+      getAllSync: wrapWithFault('listRead', database.getAllSync) as Database['getAllSync'],
+      execSync: wrapWithFault('migration', database.execSync),
     },
     stateStorage: { ...stateStorage, getItem: async (key: string) => readSetting(key) },
-    DateTimeInput: failDuring('rendering', (props: DateTimeInputProps) =>
+    DateTimeInput: wrapWithFault('rendering', (props: DateTimeInputProps) =>
       createElement(DateTimeInput, props),
     ),
   };

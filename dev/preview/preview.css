@@ -131,8 +131,13 @@
   font: 400 15px Inter;
 }
 
-/* Icons and tab labels keep their size on a phone. */
+/* On a phone, icons keep their size, and tab labels and display text shrink to fit. */
 .phone
-  :is([dir='auto']:not([style*='ionicons'], [role='tab'] *), input:not([role='switch']), textarea, select) {
+  :is(
+    [dir='auto']:not([style*='ionicons'], [style*='font-size: 46px'], [role='tab'] *),
+    input:not([role='switch']),
+    textarea,
+    select
+  ) {
   zoom: var(--font-scale);
 }

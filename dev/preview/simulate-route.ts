@@ -5,6 +5,7 @@ import type { LocationFix } from '@/services/location';
 import type { FakeLocationService } from '../fakes/fake-location';
 import { createObservable } from '../fakes/observable';
 import { createSimulatedCar, splitIntoBatches, type SimulatedCar } from '../samples/simulated-car';
+import { logFailure } from './faults';
 import { persistObservable } from './persist-observable';
 import { advanceClockTo } from './preview-clock';
 
@@ -19,11 +20,6 @@ const carLat = persistObservable(
 );
 
 export type Route = (car: SimulatedCar) => LocationFix[];
-
-/** A phone keeps delivering fixes after a task fails, as it does on a full disk. */
-function logTaskFailure(error: unknown): void {
-  console.info('A location task failed:', error);
-}
 
 /** Moves the car and the clock along `route`. Fixes arrive only while the fake phone would deliver them. */
 export async function simulateRoute(
@@ -44,8 +40,8 @@ export async function simulateRoute(
 
   for (const batch of isDelivering ? splitIntoBatches(fixes) : []) {
     advanceClockTo(batch.at(-1)!.timestampMs);
-    await runtime.runTask(recordLocationBatch(batch)).catch(logTaskFailure);
+    await runtime.runTask(recordLocationBatch(batch)).catch(logFailure);
   }
   advanceClockTo(car.getFix().timestampMs);
-  await runtime.runTask(checkDriveTimeout()).catch(logTaskFailure);
+  await runtime.runTask(checkDriveTimeout()).catch(logFailure);
 }

@@ -26,7 +26,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     return (
       <ErrorScreen
         icon="alert-circle-outline"
-
         title={i18n.t('errors.crashTitle')}
         message={i18n.t('errors.crashMessage')}
       >

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/DoubleTapGuard';
 import { selectCriteria } from '@/features/offers/offer-settings-slice';
-import { DOUBLE_TAP_WINDOW_MS } from '@/features/onboarding/components/DoubleTapGuard';
 import { setOnboardingStep } from '@/features/onboarding/onboarding-slice';
 import { selectTrackingMode } from '@/features/tracking/tracking-slice';
 import { createFakeLocation } from '@dev/fakes/fake-location';
@@ -112,7 +112,11 @@ test('resumes at the same step after a restart', async () => {
 });
 
 test('omits offer reading on iOS', async () => {
-  await launchAtStep(5, { offerReader: null, location: createFakeLocation({ access: 'denied' }) });
+  await launchAtStep(3, { offerReader: null });
+  await pressButton('Continue');
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+
+  await pressButton('Not now');
 
   expect(screen.getByRole('button', { name: 'Finish setup' })).toBeVisible();
 });
@@ -141,11 +145,22 @@ test('skipped location, notifications, offer reading and odometer become banners
 });
 
 describe('the location step on iOS', () => {
-  test('has Continue as its only button before the system has asked', async () => {
+  test('has Continue as its only button', async () => {
     await launchAtStep(3, { offerReader: null });
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
+  });
+
+  test('does not open the system settings after an earlier refusal', async () => {
+    const location = createFakeLocation({ access: 'denied', canPrompt: false });
+    const openAppSettings = jest.spyOn(location, 'openAppSettings');
+    await launchAtStep(3, { offerReader: null, location });
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeVisible();
+    expect(openAppSettings).not.toHaveBeenCalled();
   });
 
   test('moves on when the driver declines the system prompt', async () => {

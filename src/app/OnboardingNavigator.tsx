@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DoubleTapGuard } from '@/features/onboarding/components/DoubleTapGuard';
+import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import type { StepProps } from '@/features/onboarding/components/StepLayout';
 import { StepProgress } from '@/features/onboarding/components/StepProgress';
 import { finishOnboarding } from '@/features/onboarding/finish-onboarding';
@@ -51,7 +52,7 @@ export function OnboardingNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ ...createStackOptions(theme), title: t('common.appName') }}>
         {steps.map((step, index) => {
           const Step = STEP_COMPONENTS[step];
-          const Guard = index > 0 ? DoubleTapGuard : Fragment;
+          const Guard = index > 0 ? DoubleTapGuard : View;
           const nextStep = steps[index + 1];
           return (
             <Stack.Screen
@@ -61,7 +62,7 @@ export function OnboardingNavigator(): ReactNode {
               listeners={{ focus: () => dispatch(setOnboardingStep(step)) }}
             >
               {({ navigation }) => (
-                <Guard>
+                <Guard style={styles.step}>
                   <Step
                     onDone={() => (nextStep ? navigation.navigate(nextStep) : dispatch(finishOnboarding()))}
                   />
@@ -74,3 +75,7 @@ export function OnboardingNavigator(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+});

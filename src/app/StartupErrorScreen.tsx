@@ -44,7 +44,6 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
         <SafeAreaProvider>
           <ErrorScreen
             icon={failure ? FAILURE_ICONS[failure] : 'alert-circle-outline'}
-
             title={t(failure ? `settings.startup.${failure}.title` : 'errors.startupTitle')}
             message={t(failure ? `settings.startup.${failure}.message` : 'errors.startupMessage')}
           >

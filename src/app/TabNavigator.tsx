@@ -52,9 +52,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-
         tabBarLabelPosition: 'below-icon',
-
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

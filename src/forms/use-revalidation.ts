@@ -2,16 +2,16 @@ import { useEffect } from 'react';
 import { useWatch, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 /**
- * Revalidates an invalid `targetName` when `sourceName` changes. React Hook Form updates only the edited
- * field's error, which would leave a rule on two fields showing an error that no longer applies.
+ * Validates `targetName` again when `sourceName` changes, because React Hook Form updates only the edited
+ * field's error. An empty target gets no new error before the driver has reached it.
  */
 export function useRevalidation<Input extends FieldValues, Output>(
-  { control, getFieldState, trigger }: UseFormReturn<Input, unknown, Output>,
+  { control, getFieldState, getValues, trigger }: UseFormReturn<Input, unknown, Output>,
   { sourceName, targetName }: Record<'sourceName' | 'targetName', FieldPath<Input>>,
 ): void {
   const sourceValue = useWatch({ control, name: sourceName });
-
   useEffect(() => {
-    if (getFieldState(targetName).invalid) void trigger(targetName);
-  }, [sourceValue, targetName, getFieldState, trigger]);
+    const canBecomeInvalid = getFieldState(sourceName).isDirty && getValues(targetName) !== '';
+    if (canBecomeInvalid || getFieldState(targetName).invalid) void trigger(targetName);
+  }, [sourceValue, sourceName, targetName, getFieldState, getValues, trigger]);
 }

@@ -19,6 +19,10 @@ export function useSave(): (write: () => unknown) => Promise<boolean> {
     try {
       await write();
       haptics.playLightImpact();
+      // An earlier failure's message would make this write look failed too.
+      showSnackbar((visibleContent) =>
+        visibleContent?.message === t('errors.saveFailed') && !visibleContent.action ? null : visibleContent,
+      );
       return true;
     } catch {
       showSnackbar({ message: t('errors.saveFailed') });

@@ -14,6 +14,7 @@ import type { LocationService } from './location';
 import type { Notifications } from './notifications';
 import type { OfferReader } from './offer-reader';
 import type { PdfPrinter } from './pdf';
+import type { ScreenReader } from './screen-reader';
 import type { Sharing } from './sharing';
 
 /** Everything that the app needs from the device. The entry point hands in real or fake implementations. */
@@ -36,6 +37,7 @@ export interface Services {
   DateTimeInput: DateTimeInput;
   dialogs: Dialogs;
   haptics: Haptics;
+  screenReader: ScreenReader;
   crashReporter: CrashReporter;
   /** Makes the system's own dialogs, pickers and keyboard match the app's theme. */
   setSystemTheme(preference: ThemePreference): void;

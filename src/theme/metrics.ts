@@ -17,6 +17,7 @@ export const typography = {
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   control: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
+  strongCaption: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;

@@ -32,6 +32,20 @@ describe('a full disk', () => {
     expect(screen.getByLabelText('Pay before tips')).toHaveDisplayValue('80');
   });
 
+  test('is no longer reported once the save succeeds', async () => {
+    const { services } = await renderApp();
+    await pressButton('Add earnings');
+    await typeText('Pay before tips', '80');
+    services.database.execSync('PRAGMA query_only = ON');
+    await pressButton('Save');
+    services.database.execSync('PRAGMA query_only = OFF');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Profit: $80.00')).toBeVisible();
+    expect(screen.queryByText(SAVE_FAILED_MESSAGE)).toBeNull();
+  });
+
   test('is reported when an export cannot be written, which does not count as a backup', async () => {
     const { services } = await renderApp();
     jest.spyOn(services.files, 'writeCacheFile').mockImplementation(() => {

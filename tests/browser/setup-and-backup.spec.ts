@@ -44,3 +44,14 @@ test('an exported file restores its records', async ({ preview, page }) => {
 
   await expect(preview.phone.getByLabel('Profit: $80.00')).toBeVisible();
 });
+
+test('Back asks before discarding the first vehicle', async ({ preview }) => {
+  await preview.startOnboarding();
+  await preview.press('Get started');
+  await preview.getField('Odometer now').fill('50000');
+
+  await preview.goBack();
+  await preview.press('Keep editing');
+
+  await expect(preview.getField('Odometer now')).toHaveValue('50000');
+});

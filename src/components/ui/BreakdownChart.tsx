@@ -28,7 +28,7 @@ function LegendEntry({ part: { label, color }, amount }: { part: BreakdownPart; 
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>
-      <AppText variant="caption" isTabular style={styles.amount}>
+      <AppText variant="strongCaption" isTabular style={styles.amount}>
         {amount}
       </AppText>
     </Row>
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   legendColumn: { flexGrow: 1, maxWidth: '100%' },
   entry: { gap: 6 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
-  amount: { marginStart: 'auto', flexShrink: 0, fontWeight: '600' },
+  amount: { marginStart: 'auto', flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -6,6 +6,7 @@ import { useNowMs } from '@/hooks/use-now';
 import { useServices } from '@/services/services-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Field, getInputBoxStyle } from './Field';
+import { useSnackbar } from './Snackbar';
 import { Columns } from './Stack';
 
 interface DateTimeFieldProps<Input extends FieldValues, Output> {
@@ -32,9 +33,14 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const { DateTimeInput } = useServices();
   const nowMs = useNowMs();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const showSnackbar = useSnackbar();
+  // A refused save focuses the first invalid field. A picker takes no focus and may be off screen, so it says why.
+  useImperativeHandle(ref, () => ({
+    focus: () => showSnackbar({ message: `${label}: ${control.getFieldState(name).error?.message}` }),
+  }));
 
   return (
     <Field label={label} hint={hint} error={error?.message}>

@@ -6,8 +6,8 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Column } from './Stack';
 
-export function FieldError({ message }: { message: string }): ReactNode {
-  useAnnouncement(message);
+export function FieldError({ message, label }: { message: string; label?: string }): ReactNode {
+  useAnnouncement(label ? `${label}: ${message}` : message);
   return (
     <AppText role="alert" variant="caption" color="danger">
       {message}
@@ -26,12 +26,10 @@ interface FieldProps {
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   return (
     <Column style={styles.field}>
-      <AppText variant="caption" style={styles.label}>
-        {label}
-      </AppText>
+      <AppText variant="strongCaption">{label}</AppText>
       {children}
       {error ? (
-        <FieldError message={error} />
+        <FieldError message={error} label={label} />
       ) : (
         hint && (
           <AppText variant="caption" color="secondaryText">
@@ -58,7 +56,7 @@ export function getInputBoxStyle(
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  label: { fontWeight: '600' },
+
   box: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',

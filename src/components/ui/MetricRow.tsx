@@ -8,7 +8,7 @@ export interface Metric {
   value: string;
 }
 
-/** Small figures side by side. If they do not fit on one line, they form two aligned columns. */
+/** Small figures side by side. If they do not fit on one line, they form two aligned columns, or one. */
 export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
   // The layout is measured again only when a label or the length of a value changes.
   const content = metrics.map(({ label, value }) => label + value.length).join();
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   grid: { columnGap: 0 },
-  cell: { width: '50%', paddingEnd: spacing.sm },
+  cell: { minWidth: '50%', maxWidth: '100%', paddingEnd: spacing.sm },
 });

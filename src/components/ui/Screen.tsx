@@ -55,7 +55,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   return (
     <View style={[styles.tab, { paddingTop: insets.top }]}>
       <Row gap="sm" style={styles.header}>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {title}
         </AppText>
         {actions}

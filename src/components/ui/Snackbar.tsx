@@ -1,7 +1,8 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/services/services-context';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -21,7 +22,7 @@ export interface SnackbarContent {
 }
 
 type ShowSnackbar = (
-  content: SnackbarContent | ((visibleContent: SnackbarContent | null) => SnackbarContent),
+  content: SnackbarContent | ((visibleContent: SnackbarContent | null) => SnackbarContent | null),
 ) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
@@ -29,15 +30,16 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () => void }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
   const { message, action } = content;
 
   useEffect(() => {
     // The keyboard would cover the snackbar.
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(content.message);
+    screenReader.announce(content.message);
     const timer = setTimeout(onHide, content.action ? ACTION_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [content, onHide]);
+  }, [content, onHide, screenReader]);
 
   return (
     <Animated.View

@@ -20,8 +20,8 @@ interface TextFieldProps<Input extends FieldValues, Output> extends Pick<
   size?: 'body' | 'metric' | 'title';
   /** For a field too narrow for a sentence. The form then shows the message under the whole row. */
   isErrorTextHidden?: boolean;
-  /** Gives the keyboard a Next key. */
-  onNext?: () => void;
+  /** The keyboard's action key. iOS's number pad has none, so it shows `label` in a toolbar. */
+  actionKey?: { label: string; onNext?: () => void };
 }
 
 export function TextField<Input extends FieldValues, Output>({
@@ -33,7 +33,7 @@ export function TextField<Input extends FieldValues, Output>({
   suffix,
   size = 'body',
   isErrorTextHidden,
-  onNext,
+  actionKey,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
   const { colors } = useTheme();
@@ -56,13 +56,19 @@ export function TextField<Input extends FieldValues, Output>({
         <TextInput
           ref={ref}
           aria-label={label}
+          accessibilityHint={error?.message}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, { fontSize, fontWeight, color: colors.text }]}
-          {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
+          {...(actionKey && { enterKeyHint: 'done', inputAccessoryViewButtonLabel: actionKey.label })}
+          {...(actionKey?.onNext && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: actionKey.onNext,
+          })}
           {...inputProps}
         />
         {suffix && (

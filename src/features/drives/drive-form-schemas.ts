@@ -8,7 +8,6 @@ import {
 } from '@/forms/field-schemas';
 import { omitUntouched, skipIfUntouched } from '@/forms/skip-if-untouched';
 import type { Formatter } from '@/i18n/formatter';
-import { getLocalDate } from '@/units/time';
 import { DRIVE_CATEGORIES, type Drive, type DriveCategory } from './drive';
 import { applyDriveChanges, type DriveChanges } from './edit-drive';
 import { hasMilesOnBothSides, isTimeInsideDrive } from './split-drive';
@@ -87,18 +86,6 @@ export function createDriveFormSchema(
       path: ['odoEnd'],
       error: t('drives.form.odometerReversed'),
     });
-}
-
-/** An end that was set stays while the start moves before it on the same date. Otherwise it follows, up to now. */
-export function getEndForNewStart(
-  previous: Pick<DriveInput, 'startAtMs' | 'endAtMs'>,
-  startAtMs: number,
-  nowMs: number,
-): number {
-  const isSameDate = getLocalDate(startAtMs) === getLocalDate(previous.startAtMs);
-  const hasOwnEnd = previous.endAtMs !== previous.startAtMs;
-  if (hasOwnEnd && isSameDate && startAtMs <= previous.endAtMs) return previous.endAtMs;
-  return Math.min(startAtMs + Math.max(0, previous.endAtMs - previous.startAtMs), nowMs);
 }
 
 export interface SplitInput {

@@ -44,15 +44,16 @@ export function createPayoutFormSchema(
 }
 
 /**
- * Creates or updates `offer`'s one earning. An update keeps the earning's platform, note and drive links. An
- * offer with no decision becomes accepted. Call it inside a transaction.
+ * Creates or updates `offer`'s one earning. An update keeps the earning's platform, note and drive links. A
+ * first payout marks an offer with no decision as accepted. Call it inside a transaction.
  */
 export function saveReceivedPayout(
   { database, createId }: Pick<Services, 'database' | 'createId'>,
   offer: Offer,
   { totalCents, tipsCents }: ReceivedPayout,
 ): void {
-  const earning = getOfferEarning(database, offer.id) ?? {
+  const storedEarning = getOfferEarning(database, offer.id);
+  const earning = storedEarning ?? {
     id: createId(),
     localDate: offer.localDate,
     earnedAtMs: offer.receivedAtMs,
@@ -61,5 +62,6 @@ export function saveReceivedPayout(
     note: null,
   };
   saveEarning(database, { ...earning, amountCents: totalCents - tipsCents, tipsCents });
-  if (offer.decision === 'unknown') updateOffer(database, offer.id, { decision: 'accepted' });
+  if (!storedEarning && offer.decision === 'unknown')
+    updateOffer(database, offer.id, { decision: 'accepted' });
 }

@@ -12,11 +12,11 @@ function createRequest(request: (services: Services) => Promise<void>): AppThunk
 }
 
 /** Asks for foreground and then background access. Opens the app's settings if the system will not prompt. */
-export function requestLocationPermission(): AppThunk<Promise<void>> {
+export function requestLocationPermission({ canOpenSettings = true } = {}): AppThunk<Promise<void>> {
   return createRequest(async ({ location }) => {
     const status = await location.getStatus();
     if (status.access === 'always') return;
-    if (!status.canPrompt) return location.openAppSettings();
+    if (!status.canPrompt) return canOpenSettings ? location.openAppSettings() : undefined;
     if (!hasLocationAccess(status)) await location.requestForegroundAccess();
     if ((await location.getStatus()).access === 'whileUsing') await location.requestBackgroundAccess();
   });

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
-import { Appearance, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import type { Database } from '@/database/database';
 import type { OfferReader } from '../offer-reader';
 import type { Services } from '../services';
@@ -42,6 +42,9 @@ export function createDeviceServices(): Services {
     DateTimeInput: DeviceDateTimeInput,
     dialogs: deviceDialogs,
     haptics: { playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light) },
+    screenReader: {
+      announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    },
     // No crash reporting vendor is used, so nothing is sent.
     crashReporter: { capture() {}, setEnabled() {} },
     setSystemTheme: (preference) =>

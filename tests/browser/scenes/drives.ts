@@ -16,6 +16,10 @@ defineScene('drive list, detail and split', async ({ preview, t, capture }) => {
   await capture('drives-edit');
   await preview.getField(t('common.note')).scrollIntoViewIfNeeded();
   await capture('drives-edit-odometer');
+  await preview.getField(t('drives.form.odoEnd')).fill('33650');
+  await preview.getField(t('common.note')).scrollIntoViewIfNeeded();
+  await capture('drives-edit-odometer-mismatch');
+  await preview.getField(t('drives.form.odoEnd')).fill('');
   await preview.goBack();
   await preview.press(t('drives.split.open'));
   await capture('drives-split');

@@ -2,6 +2,8 @@ import { defineScene } from '../define-scene';
 
 defineScene('stored settings that cannot be used', async ({ preview, t, capture }) => {
   const { page } = preview;
+  // With a fault selected, the preview does not log a failed start as an error.
+  await preview.selectControl('Fault', 'rendering');
 
   async function restartWithStoredState(storedText: string): Promise<void> {
     await page.evaluate((text) => localStorage.setItem('persist:state', text), storedText);

@@ -7,7 +7,7 @@ export function NoDrivesNotice(): ReactNode {
   const { t } = useTranslation();
   return (
     useSetupProgress()?.hasDrives === false && (
-      <AppText color="secondaryText" isCentered>
+      <AppText variant="caption" color="secondaryText" isCentered>
         {t('dashboard.noDrives')}
       </AppText>
     )

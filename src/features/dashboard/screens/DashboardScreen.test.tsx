@@ -105,3 +105,13 @@ test('opens the manual check from the header', async () => {
 
   expect(screen.getByLabelText('Payout')).toBeVisible();
 });
+
+test('opens every offer from the recent ones', async () => {
+  const app = await startReaderRuntime();
+  await sendReading(app);
+  await renderApp(app);
+
+  await pressButton('See all');
+
+  expect(screen.getByText('1 offer · 1 met both targets')).toBeVisible();
+});

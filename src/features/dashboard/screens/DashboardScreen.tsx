@@ -34,8 +34,9 @@ export function DashboardScreen(): ReactNode {
     >
       <ScrollView contentContainerStyle={screenStyles.content}>
         <DashboardSummaryCard />
-        <NoDrivesNotice />
-        <TrackingCard />
+        <TrackingCard>
+          <NoDrivesNotice />
+        </TrackingCard>
         <DashboardBanners />
         <Shortcuts />
         <RecentOffers />

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useSnackbar } from '@/components/ui/Snackbar';
-import { Columns } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import type { Drive } from '../drive';
 import { canSplitDrive } from '../split-drive';
 
+/** Side by side at every font scale, so that the pinned footer stays one row high. */
 export function DriveActions({ drive }: { drive: Drive }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,13 +20,21 @@ export function DriveActions({ drive }: { drive: Drive }): ReactNode {
   }
 
   return (
-    <Columns gap="sm">
-      <Button variant="secondary" icon="cut-outline" label={t('drives.split.open')} onPress={openSplit} />
-      <Button
-        icon="create-outline"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('DriveForm', { driveId: drive.id })}
-      />
-    </Columns>
+    <Row gap="sm">
+      <View style={styles.action}>
+        <Button variant="secondary" icon="cut-outline" label={t('drives.split.open')} onPress={openSplit} />
+      </View>
+      <View style={styles.action}>
+        <Button
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('DriveForm', { driveId: drive.id })}
+        />
+      </View>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+});

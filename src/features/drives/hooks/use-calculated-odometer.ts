@@ -7,11 +7,11 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Drive } from '../drive';
 import type { DriveFormControl } from './use-drive-form';
 
-/** The odometer values that saving the form would give. A value is null if it is not known yet. */
+/** The distance and odometer values that saving the form would give. A value is null if it is not known yet. */
 export function useCalculatedOdometer(
   control: DriveFormControl,
   drive: Drive,
-): Pick<Drive, 'odoStart' | 'odoEnd'> {
+): Pick<Drive, 'odoStart' | 'odoEnd'> & { distanceMiles: number | null } {
   const formatter = useFormatter();
   const [vehicleId, startAtMs, distanceText, startText, endText] = useWatch({
     control,
@@ -37,5 +37,5 @@ export function useCalculatedOdometer(
     },
     isMovedLater ? null : storedBaseMiles,
   );
-  return { odoStart, odoEnd: distanceMiles === null ? null : odoEnd };
+  return { distanceMiles, odoStart, odoEnd: distanceMiles === null ? null : odoEnd };
 }

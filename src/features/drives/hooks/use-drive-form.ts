@@ -5,14 +5,10 @@ import { useDiscardGuard } from '@/forms/use-discard-guard';
 import { useRevalidation } from '@/forms/use-revalidation';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
+import { adjustEndTime, type DriveTimes } from '../adjust-end-time';
 import type { Drive } from '../drive';
 import { useSaveDriveChangesMutation } from '../drive-api';
-import {
-  createDriveFormSchema,
-  formatDriveInput,
-  getEndForNewStart,
-  type DriveInput,
-} from '../drive-form-schemas';
+import { createDriveFormSchema, formatDriveInput, type DriveInput } from '../drive-form-schemas';
 import { applyDriveChanges, type DriveChanges } from '../edit-drive';
 import { useOverlapConfirmation } from './use-overlap-confirmation';
 
@@ -30,19 +26,16 @@ export function useDriveForm(drive: Drive): { control: DriveFormControl; saveDri
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   useEffect(() => {
-    let previousStartAtMs = getValues('startAtMs');
+    let previousTimes: DriveTimes = getValues();
     return subscribe({
-      name: 'startAtMs',
+      name: ['startAtMs', 'endAtMs'],
       formState: { values: true },
-      callback: ({ values: { startAtMs, endAtMs } }) => {
-        if (startAtMs === previousStartAtMs) return;
-        const newEndAtMs = getEndForNewStart(
-          { startAtMs: previousStartAtMs, endAtMs },
-          startAtMs,
-          Date.now(),
-        );
-        previousStartAtMs = startAtMs;
-        setValue('endAtMs', newEndAtMs, { shouldDirty: true, shouldValidate: true });
+      callback: ({ values }) => {
+        const endAtMs = adjustEndTime(previousTimes, values, Date.now());
+        const hasNewStart = values.startAtMs !== previousTimes.startAtMs;
+        previousTimes = { startAtMs: values.startAtMs, endAtMs };
+        if (hasNewStart || endAtMs !== values.endAtMs)
+          setValue('endAtMs', endAtMs, { shouldDirty: true, shouldValidate: true });
       },
     });
   }, [getValues, setValue, subscribe]);

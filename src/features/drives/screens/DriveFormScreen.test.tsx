@@ -255,3 +255,45 @@ describe('saving on a full disk', () => {
     expect(listStoredDrives(app)).toMatchObject([{ distanceMiles: 12 }]);
   });
 });
+
+describe('an end time before the start time', () => {
+  async function pickTimes(date, startTime, endTime) {
+    const app = await openNewForm();
+    await pickDateTime('Started: date', date);
+    await pickDateTime('Started: time', startTime);
+    await pickDateTime('Ended: time', endTime);
+    await pressButton('Save');
+    return app;
+  }
+
+  test('is on the next day for a drive across midnight', async () => {
+    const app = await pickTimes('2027-01-08', '23:30', '00:20');
+
+    expect(listStoredDrives(app)).toMatchObject([{ endAtMs: new Date(2027, 0, 9, 0, 20).getTime() }]);
+  });
+
+  test('is otherwise named in a message on saving, since its field can be off screen', async () => {
+    await pickTimes('2027-01-08', '10:00', '09:00');
+
+    expect(screen.getByText('Ended: The drive can’t end before it starts.')).toBeOnTheScreen();
+  });
+});
+
+test('shows the end reading’s error when the start reading is typed above it', async () => {
+  await openNewForm();
+  await typeText('End odometer', '1100');
+
+  await typeText('Start odometer', '1200');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Can’t be lower than the start.');
+});
+
+test('says which distance counts when the readings disagree with it', async () => {
+  await openNewForm();
+
+  await typeText('End odometer', '1090');
+
+  expect(
+    screen.getByText(/readings are 90.0 mi apart, but your log counts the distance, 10.0 mi/),
+  ).toBeVisible();
+});

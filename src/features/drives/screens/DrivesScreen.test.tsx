@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getJanuaryMs, storeDrive, storeVehicle } from '@tests/support/drive-records';
 import { setFontScale } from '@tests/support/font-scale';
-import { openTab, pressButton, renderApp, selectRadio } from '@tests/support/render-app';
+import { openTab, pressButton, renderApp, selectRadio, typeText } from '@tests/support/render-app';
 import { sendFixesAndSettle } from '@tests/support/send-fixes-and-settle';
 import { startRuntime } from '@tests/support/start-runtime';
 import { createCar } from '@tests/support/tracking-steps';
@@ -119,4 +119,15 @@ test('lists a drive that was recorded while another tab showed', async () => {
   await openTab('Drives');
 
   expect(listRows()).toHaveLength(2);
+});
+
+test('lists a new drive that the filter would have hidden', async () => {
+  await renderDrives([{ category: 'personal' }]);
+  await selectRadio('Personal');
+  await pressButton('Add a drive');
+  await typeText('Distance', '7');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('7.0 mi')).toBeVisible();
 });

@@ -28,7 +28,12 @@ export function DrivesScreen({ header }: { header: ReactNode }): ReactNode {
   const isFiltered = filter.mode !== null || filter.vehicleId !== null;
   const query = useListDrivesInfiniteQuery(filter, useTabQueryOptions());
   const sections = useDriveSections(getVisiblePages(query));
-  const openDriveForm = (): void => navigation.navigate('DriveForm');
+
+  function openDriveForm(): void {
+    // A filter could hide the new drive, which would look like a failed save.
+    setFilter(NO_FILTER);
+    navigation.navigate('DriveForm');
+  }
 
   return (
     <TabScreen

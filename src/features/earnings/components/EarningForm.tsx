@@ -62,7 +62,6 @@ export function EarningForm({ draft, visibleDate, onDelete }: EarningFormProps):
             control={control}
             name="amountCents"
             label={t('earnings.form.amount')}
-
             autoFocus={draft.amountCents === null}
           />
           <MoneyField control={control} name="tipsCents" label={t('earnings.form.tips')} />

@@ -41,7 +41,6 @@ export function ExpenseForm({ draft, vehicles, visibleDate, onDelete }: ExpenseF
           control={control}
           name="amountCents"
           label={t('expenses.form.amount')}
-
           size="title"
           autoFocus={draft.amountCents === null}
         />

@@ -20,14 +20,12 @@ export function CriteriaFields({
         control={control}
         name="minPerMileCents"
         label={t('offers.settings.minPerDistance', { perDistance })}
-
         suffix={distanceSuffix}
       />
       <MoneyField
         control={control}
         name="minPerHourCents"
         label={t('offers.settings.minPerHour')}
-
         suffix={t('units.perHour')}
       />
       <MoneyField
@@ -35,7 +33,6 @@ export function CriteriaFields({
         name="carCostPerMileCents"
         label={t('offers.settings.carCost', { perDistance })}
         hint={t('offers.settings.carCostHint')}
-
         suffix={distanceSuffix}
       />
     </Card>

@@ -23,10 +23,14 @@ export function OfferInputCard({ control, focusField }: OfferInputCardProps): Re
       prefix: '$',
       placeholder: formatMoneyInput(0),
       autoFocus: true,
-      onNext: () => focusField('miles'),
+      actionKey: { label: t('common.next'), onNext: () => focusField('miles') },
     },
-    { name: 'miles', label: t(`units.${distanceUnit}.name`), onNext: () => focusField('minutes') },
-    { name: 'minutes', label: t('offers.check.minutes') },
+    {
+      name: 'miles',
+      label: t(`units.${distanceUnit}.name`),
+      actionKey: { label: t('common.next'), onNext: () => focusField('minutes') },
+    },
+    { name: 'minutes', label: t('offers.check.minutes'), actionKey: { label: t('common.done') } },
   ] as const;
 
   return (

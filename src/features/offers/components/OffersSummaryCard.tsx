@@ -17,7 +17,7 @@ export function OffersSummaryCard({ hasOffers }: { hasOffers: boolean }): ReactN
   const navigation = useNavigation();
   const { offerReader } = useServices();
   const state = useReaderState();
-  const needsSteps = state === 'disconnected' || (state === 'off' && !hasOffers);
+  const showsSetupSteps = state === 'disconnected' || (state === 'off' && !hasOffers);
   return (
     <Card variant="summary" style={styles.card}>
       <ReaderStatusRow
@@ -25,9 +25,9 @@ export function OffersSummaryCard({ hasOffers }: { hasOffers: boolean }): ReactN
         onPress={state === 'unsupported' ? undefined : () => navigation.navigate('OfferReader')}
       />
       <Column gap="sm">
-        {offerReader && needsSteps && <ReaderActions offerReader={offerReader} state={state} />}
+        {offerReader && showsSetupSteps && <ReaderActions offerReader={offerReader} state={state} />}
         <Button
-          variant={needsSteps ? 'secondary' : 'primary'}
+          variant={showsSetupSteps ? 'secondary' : 'primary'}
           icon="calculator-outline"
           label={t('offers.check.title')}
           onPress={() => navigation.navigate('CheckOffer')}

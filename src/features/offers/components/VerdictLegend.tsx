@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Columns } from '@/components/ui/Stack';
 import { radius, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+import { useLargeText } from '@/theme/use-large-text';
 import { COMPLETE_VERDICTS } from '../offer';
 import { VERDICT_APPEARANCE } from './verdict-appearance';
 
@@ -13,6 +14,7 @@ import { VERDICT_APPEARANCE } from './verdict-appearance';
 export function VerdictLegend(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   return (
     <Columns gap="sm">
       {COMPLETE_VERDICTS.map((verdict) => {
@@ -21,7 +23,11 @@ export function VerdictLegend(): ReactNode {
           <View
             key={verdict}
             accessible
-            style={[styles.entry, { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] }]}
+            style={[
+              styles.entry,
+              isLargeText && styles.stackedEntry,
+              { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] },
+            ]}
           >
             <Icon name={icon} color={tone} size={28} />
             <AppText variant="label" color={tone} isCentered>
@@ -45,5 +51,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
+  },
+  stackedEntry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
 });

@@ -4,7 +4,6 @@ import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/store/hooks';
-import { evaluateOffer } from '../evaluate-offer';
 import type { OfferTerms, OfferValues } from '../offer';
 import { useSaveManualOfferMutation } from '../offer-api';
 import { createOfferFormSchema, readOfferInput, type OfferInput } from '../offer-form-schemas';
@@ -33,14 +32,12 @@ export function useOfferCheck(): OfferCheck {
     EMPTY_INPUT,
   );
   const input = { ...EMPTY_INPUT, ...useWatch({ control }) };
-  const values = readOfferInput(input, formatter);
-  useVerdictFeedback(evaluateOffer(values, criteria).verdict);
+  const terms = { ...readOfferInput(input, formatter), ...criteria, isAddOn: false, isTimeEstimated: false };
+  useVerdictFeedback(terms);
 
   return {
     control,
-    terms: Object.values(input).some(Boolean)
-      ? { ...values, ...criteria, isAddOn: false, isTimeEstimated: false }
-      : null,
+    terms: Object.values(input).some(Boolean) ? terms : null,
     focusField: setFocus,
     clearForm() {
       reset(EMPTY_INPUT, { keepFieldsRef: true });

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { ANNOUNCEMENT_DELAY_MS } from '@/hooks/use-announcement';
 import { checkOffer } from '@tests/support/offer-steps';
-import { openTab, pressButton, renderApp, setPreferences, typeText } from '@tests/support/render-app';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  setPreferences,
+  typeText,
+} from '@tests/support/render-app';
 import { selectCriteria } from '../offer-settings-slice';
 
 async function openOfferSettings() {
@@ -41,4 +49,26 @@ test('saving in kilometers leaves untouched rates exact', async () => {
     minPerHourCents: 2500,
     carCostPerMileCents: 30,
   });
+});
+
+test('tells a screen reader which field has an error', async () => {
+  const { services } = await renderApp();
+  const announce = jest.spyOn(services.screenReader, 'announce');
+  await openTab('Offers');
+  await pressButton('Offer settings');
+
+  await typeText('Minimum per hour', '');
+  await advanceTime(ANNOUNCEMENT_DELAY_MS);
+
+  expect(announce.mock.calls).toEqual([['Minimum per hour: Enter an amount.']]);
+});
+
+test('links to the platform switches', async () => {
+  await renderApp();
+  await openTab('Offers');
+  await pressButton('Offer settings');
+
+  await pressButton('Gig apps to read');
+
+  expect(screen.getByRole('switch', { name: 'Lyft' })).toBeVisible();
 });

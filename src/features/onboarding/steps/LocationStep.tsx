@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '@/components/ui/SegmentedField';
-import { usePermissions } from '@/features/tracking/hooks/use-permissions';
 import { requestLocationPermission } from '@/features/tracking/permission-requests';
 import { setTrackingMode } from '@/features/tracking/tracking-commands';
 import { selectTrackingMode, TRACKING_MODES } from '@/features/tracking/tracking-slice';
@@ -17,24 +16,27 @@ export function LocationStep({ onDone }: StepProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isBusy, runTask] = useBusyTask();
-  const { operatingSystem } = useServices();
-  const access = usePermissions()?.location.access;
+
   // App Review allows only one neutral button before the system's prompt, where the driver can still decline.
-  const isNeutral = operatingSystem === 'ios' && access === 'undetermined';
+  const hasSingleAction = useServices().operatingSystem === 'ios';
   return (
     <StepLayout
       illustration={<RouteIllustration />}
       headline={t('onboarding.location.headline')}
-      message={t(isNeutral ? 'onboarding.location.iosMessage' : 'onboarding.location.message')}
+      message={t(hasSingleAction ? 'onboarding.location.iosMessage' : 'onboarding.location.message')}
       points={TRACKING_MODES.map((mode) => ({
         icon: MODE_ICONS[mode],
         title: t(`modes.${mode}`),
         detail: t(`onboarding.location.${mode}`),
       }))}
-      actionLabel={t(isNeutral ? 'onboarding.continue' : 'onboarding.location.allow')}
+      actionLabel={t(hasSingleAction ? 'onboarding.continue' : 'onboarding.location.allow')}
       isBusy={isBusy}
-      onAction={() => runTask(() => dispatch(requestLocationPermission()).finally(onDone))}
-      onSkip={isNeutral ? undefined : onDone}
+      onAction={() =>
+        runTask(() =>
+          dispatch(requestLocationPermission({ canOpenSettings: !hasSingleAction })).finally(onDone),
+        )
+      }
+      onSkip={hasSingleAction ? undefined : onDone}
     >
       <SegmentedField
         label={t('onboarding.location.startIn')}

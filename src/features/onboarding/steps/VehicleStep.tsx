@@ -14,6 +14,7 @@ import {
   createVehicleNameSchema,
   formatOdometerInput,
 } from '@/features/vehicles/vehicle-form-schemas';
+import { useDiscardGuard } from '@/forms/use-discard-guard';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSave } from '@/hooks/use-save';
@@ -34,10 +35,14 @@ function VehicleStepForm({ initialInput, onDone }: VehicleStepFormProps): ReactN
     name: createVehicleNameSchema(formatter),
     odometerMiles: createOdometerSchema(formatter),
   });
-  const { control, handleSubmit } = useSchemaForm(schema, initialInput);
+  const { control, formState, getValues, handleSubmit, reset } = useSchemaForm(schema, initialInput);
+  useDiscardGuard(formState.isDirty);
 
   const saveVehicle = handleSubmit(async (fields) => {
-    if (await save(() => setUpFirstVehicle(fields).unwrap())) onDone();
+    if (!(await save(() => setUpFirstVehicle(fields).unwrap()))) return;
+    // The step stays mounted under the next one.
+    reset(getValues());
+    onDone();
   });
 
   return (

@@ -113,3 +113,13 @@ test('prints a vehicle name that looks like a translation placeholder as typed',
 
   expect(renderTestReport(app).html).toContain('Drives: $t(tabs.profit) {{year}} $&amp;<');
 });
+
+test.each([
+  ['2027-01-06', true],
+  ['2027-01-05', false],
+])('with a first reading on %s, a note on drives before it is present: %s', (readingDate, hasNote) => {
+  storeMidnightReading(app, readingDate, 1000);
+  storeDrives(app, [{ localDate: '2027-01-05' }]);
+
+  expect(renderRows().some((row) => row.startsWith('Drives before a vehicle’s first reading'))).toBe(hasNote);
+});

@@ -109,9 +109,11 @@ function createDeductionTable({ dailyMiles, customRates }: Report, formatter: Fo
   };
 }
 
-function createNotesTable({ filter, dailyMiles, customRates }: Report, { t }: Formatter): Table {
+function createNotesTable({ filter, logs, dailyMiles, customRates }: Report, { t }: Formatter): Table {
+  const hasMissingReading = logs.some(({ drives }) => drives.some(({ odoEnd }) => odoEnd === null));
   const notes = [
     t('reports.pdf.notes.calculated'),
+    ...(hasMissingReading ? [t('reports.pdf.notes.missingReadings')] : []),
     t(filter.includesPersonal ? 'reports.pdf.notes.personalIncluded' : 'reports.pdf.notes.personalOmitted'),
     ...listWorkYears(dailyMiles)
       .filter((year) => !isYearRateConfirmed(year, customRates))

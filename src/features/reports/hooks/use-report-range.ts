@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useRevalidation } from '@/forms/use-revalidation';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { useToday } from '@/hooks/use-now';
 import type { DateRange } from '@/units/period';
@@ -48,13 +49,10 @@ export function useReportRange(): ReportRange {
   const today = useToday();
   const [choice, setChoice] = useState<RangeChoice>(INITIAL_PRESET);
   const schema = createRangeSchema(t, today);
-  const { control, reset, trigger } = useSchemaForm(
-    schema,
-    convertToInput(getPresetRange(INITIAL_PRESET, today)),
-  );
+  const form = useSchemaForm(schema, convertToInput(getPresetRange(INITIAL_PRESET, today)));
+  const { control, reset } = form;
   const input = useWatch({ control });
-  // A change validates only its own field, but the first date also decides the last date's error.
-  useEffect(() => void trigger('lastDate'), [input.firstDate, trigger]);
+  useRevalidation(form, { sourceName: 'firstDate', targetName: 'lastDate' });
 
   return {
     choice,

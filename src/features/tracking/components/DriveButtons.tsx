@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useSnackbar } from '@/components/ui/Snackbar';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/services/services-context';
@@ -21,7 +22,11 @@ export function StartButton(): ReactNode {
     if (result === 'noLocation') navigation.navigate('DriveForm', { isLocationMissing: true });
   }
 
-  return <Button icon="play" label={t('tracking.start')} onPress={startDrive} />;
+  return (
+    <DoubleTapGuard>
+      <Button icon="play" label={t('tracking.start')} onPress={startDrive} />
+    </DoubleTapGuard>
+  );
 }
 
 export function StopButton(): ReactNode {
@@ -43,5 +48,9 @@ export function StopButton(): ReactNode {
     }
   }
 
-  return <Button variant="secondary" icon="stop" label={t('tracking.stop')} onPress={stopDrive} />;
+  return (
+    <DoubleTapGuard>
+      <Button variant="secondary" icon="stop" label={t('tracking.stop')} onPress={stopDrive} />
+    </DoubleTapGuard>
+  );
 }

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '@/app/App';
+import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/DoubleTapGuard';
 import { completeOnboarding } from '@/features/onboarding/onboarding-slice';
 import { MS_PER_MINUTE } from '@/units/time';
 import { createFakeLocation } from '@dev/fakes/fake-location';
@@ -122,11 +123,35 @@ describe('status', () => {
 });
 
 describe('Start and Stop', () => {
+  async function pressDriveButton(name) {
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+    await pressButton(name);
+  }
+
+  test('a double tap on Stop does not start another drive', async () => {
+    const app = await renderApp();
+    await sendFixesAndSettle(app, createCar().drive(1));
+    await pressDriveButton('Stop');
+
+    await pressButton('Start');
+
+    expect(listStoredDrives(app)).toMatchObject([{ status: 'finished' }]);
+  });
+
+  test('a double tap on Start does not stop the drive', async () => {
+    const app = await renderApp();
+    await pressDriveButton('Start');
+
+    await pressButton('Stop');
+
+    expect(listStoredDrives(app)).toMatchObject([{ status: 'recording' }]);
+  });
+
   test('Start from Off selects Work', async () => {
     await renderApp();
     await selectRadio('Off');
 
-    await pressButton('Start');
+    await pressDriveButton('Start');
 
     expect(screen.getByRole('radio', { name: 'Work' })).toBeChecked();
   });
@@ -134,7 +159,7 @@ describe('Start and Stop', () => {
   test('Start without location opens the manual drive form', async () => {
     await renderApp(await startRuntime({ location: createFakeLocation({ access: 'denied' }) }));
 
-    await pressButton('Start');
+    await pressDriveButton('Start');
 
     expect(await screen.findByLabelText('Distance')).toBeVisible();
   });
@@ -142,17 +167,17 @@ describe('Start and Stop', () => {
   test('Start without location says why it opened the form', async () => {
     await renderApp(await startRuntime({ location: createFakeLocation({ access: 'denied' }) }));
 
-    await pressButton('Start');
+    await pressDriveButton('Start');
 
     expect(screen.getByText(/can’t record without your precise location/)).toBeVisible();
   });
 
   test('Stop says that a drive under 0.1 mi was dropped', async () => {
     const app = await renderApp();
-    await pressButton('Start');
+    await pressDriveButton('Start');
     await sendFixesAndSettle(app, createCar().drive(0.09));
 
-    await pressButton('Stop');
+    await pressDriveButton('Stop');
 
     expect(screen.getByText('That drive was under 0.1 mi, so it wasn’t saved.')).toBeVisible();
     expect(listStoredDrives(app)).toEqual([]);
@@ -163,7 +188,7 @@ describe('Start and Stop', () => {
     await sendFixesAndSettle(app, createCar().drive(2));
     await openTab('Drives');
 
-    await pressButton('Stop');
+    await pressDriveButton('Stop');
 
     expect(listStatuses(app)).toEqual(['finished']);
   });
@@ -174,7 +199,7 @@ describe('Start and Stop', () => {
       throw new Error('disk full');
     });
 
-    await pressButton('Start');
+    await pressDriveButton('Start');
 
     expect(screen.getByText(/Couldn’t update tracking/)).toBeVisible();
   });

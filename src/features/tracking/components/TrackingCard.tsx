@@ -50,7 +50,8 @@ function IdleRow({ status }: { status: Exclude<TrackingStatus, 'recording'> | 'l
   );
 }
 
-export function TrackingCard(): ReactNode {
+/** `children` go last, so that they never move the controls. */
+export function TrackingCard({ children }: { children?: ReactNode }): ReactNode {
   const status = useTrackingStatus();
   const isIdle = !useHasActiveDrive() && status !== 'recording';
   return (
@@ -58,6 +59,7 @@ export function TrackingCard(): ReactNode {
       <ModeControl />
       {isIdle ? <IdleRow status={status} /> : <ActiveDriveRow />}
       <CategoryControl />
+      {children}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ export const common = {
     clear: 'Clear',
     delete: 'Delete',
     dismiss: 'Dismiss',
+    done: 'Done',
     edit: 'Edit',
     next: 'Next',
     previous: 'Previous',

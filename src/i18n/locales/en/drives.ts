@@ -57,6 +57,8 @@ export const drives = {
     odoStart: 'Start odometer',
     odoEnd: 'End odometer',
     odometerHint: 'Leave empty to continue from the last reading. What you type is never changed.',
+    odometerMismatch:
+      'These readings are {{difference}} apart, but your log counts the distance, {{distance}}. Change it if the odometer is right.',
     odometerReversed: 'Can’t be lower than the start.',
   },
   split: {

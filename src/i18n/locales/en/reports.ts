@@ -86,6 +86,8 @@ export const reports = {
       title: 'Notes',
       calculated:
         '* Calculated from another reading and the GPS distance, or the distance that the driver entered. The driver entered every unmarked reading.',
+      missingReadings:
+        'Drives before a vehicle’s first reading have no odometer values, so the Odometer table does not include their miles.',
       personalIncluded: 'Personal drives are listed, and are not part of the deduction.',
       personalOmitted: 'Personal drives are not listed, so the odometer can advance between two drives.',
       defaultRate: 'The rate for {{year}} is the app’s default, and the driver has not confirmed it.',

@@ -57,7 +57,7 @@ export const subscription = {
   },
   actions: { startTrial: 'Start free trial', subscribe: 'Subscribe', restore: 'Restore purchase' },
   skipTrial: 'Subscribe without a trial',
-  links: { managementUrl: 'Manage subscription', termsUrl: 'Terms', privacyUrl: 'Privacy' },
+  links: { managementUrl: 'Manage subscription', termsUrl: 'Terms', privacyUrl: 'Privacy policy' },
   welcome: 'Welcome to Premium',
   restored: 'Your subscription is restored',
   notices: {

@@ -6,6 +6,7 @@ export const common = {
     clear: 'Borrar',
     delete: 'Eliminar',
     dismiss: 'Cerrar',
+    done: 'Listo',
     edit: 'Editar',
     next: 'Siguiente',
     previous: 'Anterior',

@@ -21,7 +21,7 @@ export const deduction = {
   form: {
     title: 'Tarifa de {{year}}',
     rate: 'Tarifa por milla',
-    lookUp: 'Consultarla en irs.gov',
+    lookUp: 'Consultar en irs.gov',
     firstRate: 'Tarifa desde el 1 de enero',
     hasChange: 'Cambia durante el año',
     changedRate: 'Nueva tarifa',

@@ -46,7 +46,7 @@ export const drives = {
   },
   form: {
     distance: 'Distancia',
-    noLocation: 'Sin tu ubicación precisa, Worthmile no puede grabar. Anota tú este recorrido.',
+    noLocation: 'Sin tu ubicación precisa, Worthmile no puede grabar. Agrega este recorrido manualmente.',
     distanceRequired: 'Escribe una distancia mayor que 0.',
     started: 'Salida',
     ended: 'Llegada',
@@ -59,6 +59,8 @@ export const drives = {
     odoStart: 'Odómetro inicial',
     odoEnd: 'Odómetro final',
     odometerHint: 'Déjalos vacíos para seguir desde la última lectura. Lo que escribas nunca se cambia.',
+    odometerMismatch:
+      'Entre estas lecturas hay {{difference}}, pero tu registro cuenta la distancia, {{distance}}. Cámbiala si el odómetro es correcto.',
     odometerReversed: 'No puede ser menor que el inicial.',
   },
   split: {

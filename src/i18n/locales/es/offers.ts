@@ -61,7 +61,7 @@ export const offers = {
   },
   settings: {
     title: 'Ajustes de ofertas',
-    legend: { accept: 'Las dos metas', borderline: 'Una meta', decline: 'Ninguna' },
+    legend: { accept: 'Ambas metas', borderline: 'Una meta', decline: 'Ninguna' },
     pastOffers: 'Las ofertas anteriores conservan su resultado.',
     minPerDistance: 'Mínimo {{perDistance}}',
     minPerHour: 'Mínimo por hora',

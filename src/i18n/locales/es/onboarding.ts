@@ -42,7 +42,7 @@ export const onboarding = {
   },
   targets: {
     headline: '¿Qué te conviene?',
-    message: 'Pon lo mínimo por lo que manejas. Cada oferta se compara con eso.',
+    message: 'Define el pago mínimo que aceptas. Cada oferta se compara con él.',
     finish: 'Terminar',
   },
 };

@@ -3,8 +3,8 @@ export const reports = {
   deduction: 'Deducción',
   businessMiles: 'Millas de trabajo',
   businessMilesValue: '{{miles}} millas de trabajo',
-  driveCount_one: '{{countText}} recorrido',
-  driveCount_other: '{{countText}} recorridos',
+  driveCount_one: '{{countText}}\u00a0recorrido',
+  driveCount_other: '{{countText}}\u00a0recorridos',
   vehicle: 'Vehículo',
   allVehicles: 'Todos los vehículos',
   includePersonal: 'Incluir millas personales',
@@ -36,15 +36,15 @@ export const reports = {
     back: 'Volver al informe',
     address: {
       title: 'Faltan direcciones',
-      count_one: 'A {{countText}} recorrido le falta una dirección.',
-      count_other: 'A {{countText}} recorridos les falta una dirección.',
+      count_one: 'A {{countText}}\u00a0recorrido le falta una dirección.',
+      count_other: 'A {{countText}}\u00a0recorridos les falta una dirección.',
       hint: 'Toca un recorrido para agregar su dirección. Mientras tanto, el informe muestra sus coordenadas o un guion.',
       done: 'Todos los recorridos del informe tienen ambas direcciones.',
     },
     odometer: {
       title: 'Faltan lecturas',
-      count_one: 'A {{countText}} recorrido le falta una lectura del odómetro.',
-      count_other: 'A {{countText}} recorridos les falta una lectura del odómetro.',
+      count_one: 'A {{countText}}\u00a0recorrido le falta una lectura del odómetro.',
+      count_other: 'A {{countText}}\u00a0recorridos les falta una lectura del odómetro.',
       hint: 'Agrega el odómetro inicial al primer recorrido de cada vehículo. Los siguientes se completan solos.',
       done: 'Todos los recorridos del informe tienen ambas lecturas del odómetro.',
     },
@@ -89,6 +89,8 @@ export const reports = {
       title: 'Notas',
       calculated:
         '* Calculado con otra lectura y la distancia del GPS, o la que ingresó el conductor. Las lecturas sin marca las ingresó el conductor.',
+      missingReadings:
+        'Los recorridos anteriores a la primera lectura de un vehículo no tienen odómetro, así que la tabla Odómetro no incluye sus millas.',
       personalIncluded: 'Los recorridos personales aparecen, pero no forman parte de la deducción.',
       personalOmitted:
         'Los recorridos personales no aparecen, así que el odómetro puede avanzar entre dos recorridos.',

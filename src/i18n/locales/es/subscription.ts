@@ -57,7 +57,11 @@ export const subscription = {
   },
   actions: { startTrial: 'Empezar prueba gratis', subscribe: 'Suscribirme', restore: 'Restaurar compra' },
   skipTrial: 'Suscribirme sin prueba',
-  links: { managementUrl: 'Gestionar suscripción', termsUrl: 'Términos', privacyUrl: 'Privacidad' },
+  links: {
+    managementUrl: 'Gestionar suscripción',
+    termsUrl: 'Términos',
+    privacyUrl: 'Política de privacidad',
+  },
   welcome: 'Ya tienes Premium',
   restored: 'Se restauró tu suscripción',
   notices: {

@@ -16,11 +16,11 @@ export const tracking = {
     noLocation: 'Sin registro',
     noSignal: 'Sin señal GPS',
     stopped: 'Registro detenido',
-    cannotSave: 'Sin guardar',
+    cannotSave: 'Error al guardar',
   },
   statusDetails: {
     loading: 'Comprobando…',
-    waiting: 'Esperando que salgas',
+    waiting: 'Listo para salir',
     off: 'No se cuentan millas',
     manualOnly: 'Toca Iniciar al salir',
     noLocation: 'Falta tu ubicación',

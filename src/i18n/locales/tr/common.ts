@@ -6,6 +6,7 @@ export const common = {
     clear: 'Temizle',
     delete: 'Sil',
     dismiss: 'Kapat',
+    done: 'Bitti',
     edit: 'Düzenle',
     next: 'Sonraki',
     previous: 'Önceki',

@@ -21,7 +21,7 @@ export const deduction = {
   form: {
     title: '{{year}} oranı',
     rate: 'Mil başına oran',
-    lookUp: 'irs.gov’da bak',
+    lookUp: 'irs.gov’dan bak',
     firstRate: '1 Ocak’tan itibaren oran',
     hasChange: 'Oran yıl içinde değişiyor',
     changedRate: 'Yeni oran',

@@ -63,6 +63,8 @@ export const drives = {
     odoStart: 'Başlangıç sayacı',
     odoEnd: 'Bitiş sayacı',
     odometerHint: 'Son değerden devam etmek için boş bırak. Yazdığın değer hiç değiştirilmez.',
+    odometerMismatch:
+      'Bu değerler arasında {{difference}} var, ancak kaydına girilen mesafe sayılır: {{distance}}. Sayaç doğruysa mesafeyi değiştir.',
     odometerReversed: 'Başlangıçtan düşük olamaz.',
   },
   split: {

@@ -42,7 +42,7 @@ export const onboarding = {
   },
   targets: {
     headline: 'Hangi teklif sana uyar?',
-    message: 'Yola çıkacağın en düşük kazancı belirle. Her teklif buna göre tartılır.',
+    message: 'Kabul edeceğin en düşük kazancı belirle. Her teklif buna göre değerlendirilir.',
     finish: 'Kurulumu bitir',
   },
 };

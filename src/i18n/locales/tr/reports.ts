@@ -89,6 +89,8 @@ export const reports = {
       title: 'Notlar',
       calculated:
         '* Başka bir sayaç değeri ile GPS mesafesinden veya sürücünün girdiği mesafeden hesaplandı. İşaretsiz değerleri sürücü girdi.',
+      missingReadings:
+        'Aracın ilk sayaç değerinden önceki sürüşlerin sayaç değeri yoktur; bu yüzden Sayaç tablosuna dahil değildir.',
       personalIncluded: 'Kişisel sürüşler listelenir ancak vergi indirimine dahil değildir.',
       personalOmitted: 'Kişisel sürüşler listelenmediği için sayaç iki sürüş arasında ilerleyebilir.',
       defaultRate: '{{year}} oranı uygulamanın varsayılanıdır ve sürücü tarafından onaylanmamıştır.',

@@ -58,7 +58,7 @@ export const subscription = {
     restore: 'Satın alımı geri yükle',
   },
   skipTrial: 'Deneme olmadan abone ol',
-  links: { managementUrl: 'Aboneliği yönet', termsUrl: 'Koşullar', privacyUrl: 'Gizlilik' },
+  links: { managementUrl: 'Aboneliği yönet', termsUrl: 'Koşullar', privacyUrl: 'Gizlilik politikası' },
   welcome: 'Premium’a hoş geldin',
   restored: 'Aboneliğin geri yüklendi',
   notices: {

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 export const DOUBLE_TAP_WINDOW_MS = 400;
 
 /**
- * Ignores touches just after it mounts. Every step has its buttons in the same position, so the second half
- * of a double tap would otherwise answer the next step.
+ * Ignores touches just after it mounts. It wraps a control that takes another's position, where the second half
+ * of a double tap would otherwise land.
  */
-export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
+export function DoubleTapGuard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const [isBlocking, setIsBlocking] = useState(true);
 
   useEffect(() => {
@@ -17,13 +17,12 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
 
   // A view that React Native may flatten would re-parent its children when the style changes.
   return (
-    <View collapsable={false} style={[styles.container, isBlocking && styles.blocking]}>
+    <View collapsable={false} style={[style, isBlocking && styles.blocking]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   blocking: { pointerEvents: 'none' },
 });
