@@ -10,6 +10,9 @@ import { Column, Row } from './Stack';
 /** Room under a focused field for its error and the pinned action. */
 const KEYBOARD_CLEARANCE = 136;
 
+/** A larger tab title would not fit beside two buttons. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 interface ScrollScreenProps {
   children: ReactNode;
   /** The screen's main action, which stays in view. */
@@ -55,7 +58,12 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   return (
     <View style={[styles.tab, { paddingTop: insets.top }]}>
       <Row gap="sm" style={styles.header}>
-        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}
