@@ -19,6 +19,7 @@ export class DriveWriter {
   /** The current drive with this batch's changes, so that a batch saves it once. */
   private unsavedDrive: Drive | null = null;
   private isNextDriveSplitPart = false;
+  private readonly lastReadingTimesMs = new Map<string, number>();
 
   constructor(
     private readonly services: Pick<Services, 'database' | 'createId'>,
@@ -70,9 +71,19 @@ export class DriveWriter {
     return this.openDrive({ ...this.currentDrive, startAtMs: (from ?? to).timestampMs, point: from });
   }
 
+  /** Queries once per vehicle, since no reading changes during the transaction. -Infinity if there is none. */
+  private loadLastReadingTimeMs(vehicleId: string): number {
+    const timeMs =
+      this.lastReadingTimesMs.get(vehicleId) ??
+      getLastReadingTimeMs(this.services.database, vehicleId) ??
+      -Infinity;
+    this.lastReadingTimesMs.set(vehicleId, timeMs);
+    return timeMs;
+  }
+
   /** The odometer log orders a drive by its start, so the miles after a reading need a drive of their own. */
   private splitAtReading(drive: Drive, { from, to }: EventOf<'extend'>): Drive {
-    const readingAtMs = getLastReadingTimeMs(this.services.database, drive.vehicleId) ?? -Infinity;
+    const readingAtMs = this.loadLastReadingTimeMs(drive.vehicleId);
     if (!from || readingAtMs <= drive.startAtMs || readingAtMs >= to.timestampMs) return drive;
     this.unsavedDrive = drive;
     this.closeDrive({ point: from, isSplit: true });
