@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Columns } from '@/components/ui/Stack';
-import { radius, spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/metrics';
 import { useLargeText } from '@/theme/use-large-text';
 import { COMPLETE_VERDICTS } from '../offer';
 import { VERDICT_APPEARANCE } from './verdict-appearance';
@@ -13,21 +13,17 @@ import { VERDICT_APPEARANCE } from './verdict-appearance';
 /** How many targets each verdict meets. */
 export function VerdictLegend(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isLargeText = useLargeText();
   return (
     <Columns gap="sm">
       {COMPLETE_VERDICTS.map((verdict) => {
         const { icon, tone } = VERDICT_APPEARANCE[verdict];
         return (
-          <View
+          <Card
+            tone={tone}
             key={verdict}
             accessible
-            style={[
-              styles.entry,
-              isLargeText && styles.stackedEntry,
-              { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] },
-            ]}
+            style={[styles.entry, isLargeText && styles.stackedEntry]}
           >
             <Icon name={icon} color={tone} size={28} />
             <AppText variant="label" color={tone} isCentered>
@@ -36,7 +32,7 @@ export function VerdictLegend(): ReactNode {
             <AppText variant="caption" isCentered>
               {t(`offers.settings.legend.${verdict}`)}
             </AppText>
-          </View>
+          </Card>
         );
       })}
     </Columns>
@@ -49,8 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    gap: 0,
   },
   stackedEntry: {
     flexDirection: 'row',
