@@ -30,7 +30,10 @@ export interface FakeServices extends Services {
   crashReporter: FakeCrashReporter;
 }
 
-/** A phone after a fresh install, for the preview, the tests and the benchmark. It is an iPhone if `offerReader` is null. */
+/**
+ * A phone after a fresh install, for the preview, the tests and the benchmark.
+ * It is an iPhone if `offerReader` is null.
+ */
 export async function createFakeServices(overrides: Partial<FakeServices> = {}): Promise<FakeServices> {
   return {
     operatingSystem: overrides.offerReader === null ? 'ios' : 'android',

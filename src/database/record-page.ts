@@ -49,7 +49,8 @@ export function getRecordPage<Row extends { id: string; localDate: LocalDate }>(
   const { sql, parameters } = createFilterClause(filter);
   const endKey = cursor ?? [range?.lastDate ?? MAX_DATE, Number.MAX_SAFE_INTEGER, ''];
   const records = database.getAllSync<Row>(
-    `SELECT * FROM ${table} WHERE ${sql} ${range ? 'AND localDate >= ?' : ''} AND (localDate, ${timestampColumn}, id) < (?, ?, ?)
+    `SELECT * FROM ${table} WHERE ${sql} ${range ? 'AND localDate >= ?' : ''}
+     AND (localDate, ${timestampColumn}, id) < (?, ?, ?)
      ORDER BY localDate DESC, ${timestampColumn} DESC, id DESC LIMIT ?`,
     [...parameters, ...(range ? [range.firstDate] : []), ...endKey, RECORD_PAGE_SIZE],
   );

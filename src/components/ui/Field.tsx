@@ -56,7 +56,6 @@ export function getInputBoxStyle(
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-
   box: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',

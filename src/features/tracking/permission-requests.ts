@@ -11,7 +11,10 @@ function createRequest(request: (services: Services) => Promise<void>): AppThunk
   };
 }
 
-/** Asks for foreground and then background access. Opens the app's settings if the system will not prompt. */
+/**
+ * Asks for foreground and then background access.
+ * If the system will not prompt, it opens the app's settings unless `canOpenSettings` is false.
+ */
 export function requestLocationPermission({ canOpenSettings = true } = {}): AppThunk<Promise<void>> {
   return createRequest(async ({ location }) => {
     const status = await location.getStatus();
